@@ -1,0 +1,12 @@
+export const MAX_SPACE_COUNT = 20;
+export const MAX_OPEN_TAB_COUNT = 500;
+export const OVERFLOW_ARCHIVE_TAB_COUNT = 50;
+export const MAX_VISIT_COUNT = 20000;
+export const MAX_NAME_LENGTH = 30;
+export const MAX_TITLE_LENGTH = 300;
+export const MAX_STORED_URL_LENGTH = 8192;
+export const MAX_SUGGESTION_COUNT = 8;
+export const MAX_LIVE_WEB_VIEW_COUNT = 6;
+export const MAX_PREVIEW_DEPTH = 3;
+export const MAX_BOOKMARK_FILE_MEGABYTES = 20;
+export const ARCHIVE_RETENTION_DAYS = 90;
