@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+
+/** The heading above a group. Labels scroll over the gradient, so they use its text color. */
+export default function SectionLabel({ style, children }) {
+  return (
+    <AppText role="heading" variant="label" color="gradientText" style={[styles.label, style]}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: 4, paddingTop: 18, paddingBottom: 8 }
+});
