@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export function playLightImpact() {
+  impactAsync(ImpactFeedbackStyle.Light);
+}
