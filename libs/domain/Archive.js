@@ -1,0 +1,113 @@
+import { ARCHIVE_RETENTION_DAYS, OVERFLOW_ARCHIVE_TAB_COUNT } from '../../constants/Limits';
+import { filterOpenTabs, setActiveTab } from './ActiveTab';
+import {
+  NOT_FOUND,
+  compareByOrder,
+  compareTimestamps,
+  filterRecords,
+  findRecord,
+  getNextOrder,
+  mapRecords,
+  toTimestamp,
+  updateRecord
+} from './Records';
+import { TAB_LIMIT, exceedsTabLimit } from './Tabs';
+
+const HOUR = 60 * 60 * 1000;
+const DAY = 24 * HOUR;
+const CLOCK_JUMP_THRESHOLD = 300 * DAY;
+const CLOCK_CONFIRMATION_PERIOD = 7 * DAY;
+
+/** Milliseconds until `tab` is due for archiving; zero or negative if it is due. */
+export function getTimeUntilArchive(tab, archiveIntervalHours, now) {
+  return Math.min(Date.parse(tab.lastOpenedAt) - now, 0) + archiveIntervalHours * HOUR;
+}
+
+function toArchivedTab(tab, archivedAt) {
+  return { ...tab, state: 'archived', archivedAt };
+}
+
+/**
+ * Deletes the tabs archived before `purgeCutoff`. An age above CLOCK_JUMP_THRESHOLD suggests a
+ * wrong clock, so such tabs are kept until some tab has a timestamp that is younger than the
+ * threshold and older than CLOCK_CONFIRMATION_PERIOD.
+ */
+function purgeExpiredTabs(tabs, purgeCutoff, now) {
+  const jumpCutoff = toTimestamp(now - CLOCK_JUMP_THRESHOLD);
+  const confirmationCutoff = toTimestamp(now - CLOCK_CONFIRMATION_PERIOD);
+  const isClockConfirmed = tabs.some((tab) => {
+    const timestamp = tab.archivedAt ?? tab.lastOpenedAt;
+    return timestamp >= jumpCutoff && timestamp <= confirmationCutoff;
+  });
+  if (!isClockConfirmed) return tabs;
+  return filterRecords(tabs, (tab) => tab.state === 'open' || tab.archivedAt >= purgeCutoff);
+}
+
+/**
+ * The archive check for all spaces. `archivedSpaceIds` has the `spaceId` of each archived tab.
+ * A `lastOpenedAt` in the future, left by a clock change, is reset to `now`.
+ */
+export function archiveStaleTabs(records, now) {
+  const timestamp = toTimestamp(now);
+  const staleCutoff = toTimestamp(now - records.settings.archiveIntervalHours * HOUR);
+  const purgeCutoff = toTimestamp(now - ARCHIVE_RETENTION_DAYS * DAY);
+  const activeTabIds = new Set(records.spaces.map((space) => space.activeTabId));
+  const archivedSpaceIds = [];
+  let hasExpiredTabs = false;
+  let tabs = records.tabs;
+
+  function replaceTab(index, tab) {
+    if (tabs === records.tabs) tabs = tabs.slice();
+    tabs[index] = tab;
+  }
+
+  // Runs at launch on every tab: compares ISO strings, and copies the array only on a change.
+  const storedTabs = records.tabs;
+  for (let index = 0, tabCount = storedTabs.length; index < tabCount; index++) {
+    const tab = storedTabs[index];
+    if (tab.archivedAt !== null) {
+      if (tab.archivedAt < purgeCutoff) hasExpiredTabs = true;
+    } else if (tab.pinned) {
+      continue;
+    } else if (tab.lastOpenedAt > timestamp) {
+      replaceTab(index, { ...tab, lastOpenedAt: timestamp });
+    } else if (tab.lastOpenedAt <= staleCutoff && !activeTabIds.has(tab.id)) {
+      replaceTab(index, toArchivedTab(tab, timestamp));
+      archivedSpaceIds.push(tab.spaceId);
+    }
+  }
+  if (hasExpiredTabs) tabs = purgeExpiredTabs(tabs, purgeCutoff, now);
+  return { changes: { tabs }, archivedSpaceIds };
+}
+
+/** Archives the least recently opened unpinned tabs of a space, other than its active tab. */
+export function archiveOldestTabs({ spaces, tabs }, spaceId, now) {
+  const space = findRecord(spaces, spaceId);
+  if (!space) return { count: 0 };
+  const oldestTabs = new Set(
+    filterOpenTabs(tabs, spaceId)
+      .filter((tab) => !tab.pinned && tab.id !== space.activeTabId)
+      .sort((a, b) => compareTimestamps(a.lastOpenedAt, b.lastOpenedAt) || compareByOrder(a, b))
+      .slice(0, OVERFLOW_ARCHIVE_TAB_COUNT)
+  );
+  const timestamp = toTimestamp(now);
+  const updateTab = (tab) => (oldestTabs.has(tab) ? toArchivedTab(tab, timestamp) : tab);
+  return { changes: { tabs: mapRecords(tabs, updateTab) }, count: oldestTabs.size };
+}
+
+export function restoreTab({ spaces, tabs }, tabId, context) {
+  const tab = findRecord(tabs, tabId);
+  if (tab?.state !== 'archived') return NOT_FOUND;
+  if (exceedsTabLimit(tabs, tab.spaceId, 1)) return TAB_LIMIT;
+  const restoredTabs = updateRecord(tabs, tabId, {
+    state: 'open',
+    archivedAt: null,
+    order: getNextOrder(tabs, tab.spaceId)
+  });
+  return { changes: setActiveTab({ spaces, tabs: restoredTabs }, tab.spaceId, tabId, context) };
+}
+
+export function clearArchive({ tabs }, spaceId) {
+  const isRetained = (tab) => tab.state === 'open' || tab.spaceId !== spaceId;
+  return { changes: { tabs: filterRecords(tabs, isRetained) } };
+}
