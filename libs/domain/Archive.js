@@ -15,6 +15,8 @@ import { TAB_LIMIT, exceedsTabLimit } from './Tabs';
 
 const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
+// An earlier time means that the clock was reset. Tabs archived then would be purged once it is set.
+const MIN_PLAUSIBLE_TIME = Date.UTC(2020, 0, 1);
 const CLOCK_JUMP_THRESHOLD = 300 * DAY;
 const CLOCK_CONFIRMATION_PERIOD = 7 * DAY;
 
@@ -48,6 +50,7 @@ function purgeExpiredTabs(tabs, purgeCutoff, now) {
  * A `lastOpenedAt` in the future, left by a clock change, is reset to `now`.
  */
 export function archiveStaleTabs(records, now) {
+  if (now < MIN_PLAUSIBLE_TIME) return { archivedSpaceIds: [] };
   const timestamp = toTimestamp(now);
   const staleCutoff = toTimestamp(now - records.settings.archiveIntervalHours * HOUR);
   const purgeCutoff = toTimestamp(now - ARCHIVE_RETENTION_DAYS * DAY);
