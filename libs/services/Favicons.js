@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 // Favicon names reveal visited hosts, and Caches is excluded from backups.
 const faviconDirectory = new Directory(Paths.cache, 'Favicons');
+const faviconUriPrefix = Paths.join(faviconDirectory, '/');
 
 export async function listFavicons() {
   return faviconDirectory.exists ? faviconDirectory.info().files : [];
@@ -19,9 +20,7 @@ export async function deleteFavicons(names) {
   }
 }
 
-const faviconDirectoryUri = faviconDirectory.uri;
-
 /** Called for every list row, so it creates no native File object. */
 export function getFaviconUri(name) {
-  return faviconDirectoryUri + name;
+  return faviconUriPrefix + name;
 }
