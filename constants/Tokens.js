@@ -19,3 +19,6 @@ export const SHADOWS = {
 export const MAX_FONT_SCALES = { content: 2, heading: 1.4, control: 1.25 };
 
 export const SPRING = { stiffness: 420, damping: 38, mass: 1, overshootClamping: true };
+
+/** The `zIndex` of what the Browser screen draws above its pages. */
+export const BROWSER_LAYERS = { bar: 1, preview: 2, download: 10, addressEntry: 11 };

@@ -1,11 +1,9 @@
-import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-
-export const BrowserStoreContext = createContext(null);
+import useRuntime from './useRuntime';
 
 /** Returns the store itself, for event handlers that read the state without subscribing. */
 export function useBrowserStoreApi() {
-  return useContext(BrowserStoreContext);
+  return useRuntime().browserStore;
 }
 
 export function useActions() {

@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 /**
- * A row of a grouped list. `leading`, `value` and `trailingIconName` are part of the row's button;
+ * A row of a grouped list. `leading`, `value` and the `trailing` props are part of its button;
  * `control` is a separate control after it. `title` and `subtitle` may hold nested text. Without
  * `onPress` the row is static text.
  */
@@ -15,6 +15,7 @@ export default function ListRow({
   label,
   leading,
   value,
+  trailing,
   trailingIconName,
   control,
   titleColor = 'text',
@@ -59,6 +60,7 @@ export default function ListRow({
             {value}
           </AppText>
         )}
+        {trailing}
         {trailingIconName && <Icon name={trailingIconName} size={18} color="secondaryText" />}
       </Pressable>
       {control && <View style={styles.control}>{control}</View>}

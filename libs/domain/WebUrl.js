@@ -3,13 +3,16 @@ import punycode from 'punycode/punycode.js';
 import { MAX_STORED_URL_LENGTH } from '../../constants/Limits';
 
 // Captures the scheme, user info, host and port. The URL class is too slow on Hermes for code
-// that runs once per list row, so only normalizeWebUrl() uses it.
+// that runs once per list row, so only normalizeWebUrl() uses it, and only where it must.
 const ORIGIN_PATTERN =
   /^(https?):\/\/([^/\\?#]*@)?(\[[\da-f:.]+\]|[^\s/\\?#:@[\]]{1,253})(?::(\d*))?(?=[/\\?#]|$)/i;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 // Soft hyphen, zero-width space, word joiner, variation selectors: IDNA removes them from a host.
 const IGNORED_HOST_CHARACTER_PATTERN = /\u00ad|\u200b|\u2060|[\ufe00-\ufe0f]/g;
 const ASCII_HOST_PATTERN = /^(?:\[[\da-f:.]+\]|(?:[\w-]+\.)*[\w-]+\.?)$/;
+// A URL that the URL class would leave unchanged, unless it has a dot segment.
+const CANONICAL_URL_PATTERN = /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+\/[\w!#$%&()*+,./:;=?@~-]*$/;
+const DOT_SEGMENT_PATTERN = /\/(?:\.|%2e)/i;
 const DEFAULT_PORTS = { http: '80', https: '443' };
 
 function matchOrigin(url) {
@@ -48,12 +51,15 @@ export function getOrigin(url) {
   return `${scheme}://${toAsciiHost(match[3])}${port}`;
 }
 
+export function removeUserInfo(url) {
+  const userInfo = matchOrigin(url)?.[2];
+  return userInfo ? url.replace(`//${userInfo}`, '//') : url;
+}
+
 /** `url` without user info; null if it is not a web URL or exceeds MAX_STORED_URL_LENGTH. */
 export function toStoredUrl(url) {
-  const match = matchOrigin(url);
-  if (!match) return null;
-  const userInfo = match[2];
-  const storedUrl = userInfo ? url.replace(`//${userInfo}`, '//') : url;
+  if (!isWebUrl(url)) return null;
+  const storedUrl = removeUserInfo(url);
   return storedUrl.length > MAX_STORED_URL_LENGTH ? null : storedUrl;
 }
 
@@ -66,6 +72,7 @@ export function removeFragment(url) {
 export function normalizeWebUrl(text) {
   const match = matchOrigin(text);
   if (!match) return null;
+  if (CANONICAL_URL_PATTERN.test(text) && !DOT_SEGMENT_PATTERN.test(text)) return text;
   const [origin, scheme, userInfo = '', host, port = ''] = match;
   try {
     // The URL class of the phone has no IDNA support, so it is given an ASCII host.

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { BROWSER_LAYERS, RADII } from '../../constants/Tokens';
+import useAddressSubmit from '../../hooks/useAddressSubmit';
+import useContentInsets from '../../hooks/useContentInsets';
+import useRuntime from '../../hooks/useRuntime';
+import useSpringValue from '../../hooks/useSpringValue';
+import useTheme from '../../hooks/useTheme';
+import { toStoredUrl } from '../../libs/domain/WebUrl';
+import StartContent from '../browser/StartContent';
+import Backdrop from '../common/Backdrop';
+import Button from '../common/Button';
+import KeyboardSpacer from '../common/KeyboardSpacer';
+import TextField from '../common/TextField';
+import SpaceBadge from '../spaces/SpaceBadge';
+import SuggestionList from './SuggestionList';
+
+function getEditableUrl(session) {
+  if (!session) return '';
+  const { error, url } = session.status.getState();
+  return toStoredUrl(error?.url ?? url ?? session.initialLoad.url) ?? '';
+}
+
+/** The address field above the keyboard. Until the text changes, it shows the start content. */
+export default function AddressEntry({ space, onEditFavorites, onClose }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { pagePool } = useRuntime();
+  const { top, horizontal } = useContentInsets();
+  const { submitText, submitSuggestion } = useAddressSubmit();
+  const [initialText] = useState(() => getEditableUrl(pagePool.getVisibleSession()));
+  const [text, setText] = useState(initialText);
+  const scrollViewRef = useRef(null);
+  const opacity = useSpringValue(1, 0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const query = text === initialText ? '' : text.trim();
+
+  return (
+    <Animated.View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={[styles.entry, { paddingTop: top }, fadeStyle]}
+    >
+      <Backdrop texture={space.texture} gradientHeight={190} />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="always"
+        onLayout={() => query && scrollViewRef.current.scrollToEnd({ animated: false })}
+        onContentSizeChange={() => query && scrollViewRef.current.scrollToEnd({ animated: false })}
+        contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
+      >
+        {query === '' && <StartContent space={space} onEditFavorites={onEditFavorites} />}
+        <SuggestionList
+          spaceId={space.id}
+          query={query}
+          onSubmitQuery={() => submitText(text)}
+          onSubmitSuggestion={submitSuggestion}
+        />
+      </ScrollView>
+      <View style={[styles.fieldRow, { paddingHorizontal: horizontal }]}>
+        <TextField
+          label={t('address.placeholder')}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => submitText(text)}
+          leading={<SpaceBadge space={space} size={30} isRound />}
+          autoFocus
+          selectTextOnFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          keyboardType="web-search"
+          returnKeyType="go"
+          submitBehavior="submit"
+          enablesReturnKeyAutomatically
+          fieldStyle={[styles.field, { borderColor: theme.accent }]}
+          style={styles.fieldContainer}
+        />
+        <Button
+          label={t('common.cancel')}
+          variant="plain"
+          onPress={onClose}
+          style={styles.cancel}
+        />
+      </View>
+      <KeyboardSpacer />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { ...StyleSheet.absoluteFill, zIndex: BROWSER_LAYERS.addressEntry },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 8 },
+  fieldRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 10 },
+  fieldContainer: { flex: 1 },
+  field: { borderRadius: RADII.capsule, paddingLeft: 7 },
+  cancel: { paddingLeft: 12, paddingRight: 2 }
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/Tokens';
+import useBrowserStore from '../../hooks/useBrowserStore';
+import useSpaceSwitch from '../../hooks/useSpaceSwitch';
+import useTheme from '../../hooks/useTheme';
+import { getSpaceName } from '../../libs/format/SpaceName';
+import { selectSpaceSequence } from '../../libs/store/Selectors';
+import AppText from '../common/AppText';
+import PressableScale from '../common/PressableScale';
+
+const MAX_DOT_COUNT = 7;
+
+/** The space's name over the page dots. It offers the swipe to VoiceOver as actions. */
+export default function SpaceIndicator({ space, onPress }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const switchToSpace = useSpaceSwitch();
+  const sequence = useBrowserStore(selectSpaceSequence);
+  const index = sequence.findIndex(({ id }) => id === space.id);
+  const name = getSpaceName(space, t);
+
+  const centeredStart = index - Math.floor(MAX_DOT_COUNT / 2);
+  const dotStart = Math.max(0, Math.min(centeredStart, sequence.length - MAX_DOT_COUNT));
+  const neighborActions = [
+    { name: 'previousSpace', label: t('bar.previousSpace'), target: sequence[index - 1] },
+    { name: 'nextSpace', label: t('bar.nextSpace'), target: sequence[index + 1] }
+  ].filter((action) => action.target);
+
+  return (
+    <PressableScale
+      label={t('bar.space', { name })}
+      accessibilityActions={neighborActions.map(({ target, ...action }) => action)}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        switchToSpace(neighborActions.find((action) => action.name === actionName).target.id)
+      }
+      onPress={onPress}
+      style={styles.indicator}
+    >
+      <AppText variant="subtitle" weight="semibold" color="accent" numberOfLines={1} isControlLabel>
+        {name}
+      </AppText>
+      <View style={styles.dots}>
+        {sequence.slice(dotStart, dotStart + MAX_DOT_COUNT).map(({ id }) => (
+          <View
+            key={id}
+            style={[
+              styles.dot,
+              { backgroundColor: theme.accent },
+              id === space.id && styles.currentDot
+            ]}
+          />
+        ))}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { width: 116, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  dots: { flexDirection: 'row', gap: 4, marginTop: 4 },
+  dot: { width: 5, height: 5, borderRadius: 3, opacity: 0.32 },
+  currentDot: { width: 14, opacity: 1 }
+});

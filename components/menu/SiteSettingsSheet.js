@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
+import { getSpaceName } from '../../libs/format/SpaceName';
+import { selectSiteSettings } from '../../libs/store/Selectors';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
+import SheetHeader from '../common/SheetHeader';
+import SwitchRow from './SwitchRow';
+import TextSizeStepper from './TextSizeStepper';
+
+/** What `space` remembers about `host`. Private has no site rules. */
+export default function SiteSettingsSheet({ space, host }) {
+  const { t } = useTranslation();
+  const { removeSiteRule, setSiteRule, updateSiteSettings } = useActions();
+  const settings = useBrowserStore((state) => selectSiteSettings(state, space.id, host));
+  const hasRule = useBrowserStore((state) =>
+    state.siteRules.some((rule) => rule.host === host && rule.spaceId === space.id)
+  );
+  const changeSettings = (changes) => updateSiteSettings(space.id, host, changes);
+
+  return (
+    <Sheet
+      header={
+        <SheetHeader
+          title={t('menu.siteSettings')}
+          message={t('siteSettings.scope', { host, name: getSpaceName(space, t) })}
+        />
+      }
+    >
+      <ListGroup separatorInset={16}>
+        <ListRow
+          title={t('siteSettings.textSize')}
+          lineCount={2}
+          control={
+            <TextSizeStepper
+              percentage={settings.textSizePercentage}
+              onChange={(textSizePercentage) => changeSettings({ textSizePercentage })}
+            />
+          }
+        />
+        <SwitchRow
+          title={t('siteSettings.desktopSite')}
+          isOn={settings.isDesktop}
+          onChange={(isDesktop) => changeSettings({ isDesktop })}
+        />
+      </ListGroup>
+      {!space.isPrivate && (
+        <ListGroup>
+          <SwitchRow
+            title={t('siteSettings.alwaysOpenHere')}
+            subtitle={t('siteSettings.alwaysOpenHereDetail')}
+            isOn={hasRule}
+            onChange={(isOn) => (isOn ? setSiteRule(host, space.id) : removeSiteRule(host))}
+          />
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
