@@ -1,0 +1,102 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SHADOWS } from '../../constants/Tokens';
+import useBrowserStore from '../../hooks/useBrowserStore';
+import useSpaceSwitch from '../../hooks/useSpaceSwitch';
+import useTheme from '../../hooks/useTheme';
+import { getSpaceName } from '../../libs/format/SpaceName';
+import { selectSpaceSequence } from '../../libs/store/Selectors';
+import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
+import PressableScale from '../common/PressableScale';
+import ThemeProvider from '../common/ThemeProvider';
+import SpaceBadge from '../spaces/SpaceBadge';
+
+const PADDING = (BUTTON_HEIGHT - MIN_TOUCH_SIZE) / 2;
+
+function SpaceButton({ space, isSelected, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <PressableScale
+      label={getSpaceName(space, t)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.button}
+    >
+      {isSelected ? <SpaceBadge space={space} size={40} isRound /> : <SpaceIcon space={space} />}
+    </PressableScale>
+  );
+}
+
+function SpaceIcon({ space }) {
+  // Private's accent is nearly white, which a light surface would hide.
+  if (space.isPrivate) return <Icon name={space.iconName} size={20} color="secondaryText" />;
+  return (
+    <ThemeProvider colorHex={space.colorHex}>
+      <Icon name={space.iconName} size={20} />
+    </ThemeProvider>
+  );
+}
+
+/**
+ * A scrolling capsule of every space and Private, centered on `selectedSpaceId`. Its last button
+ * and the selected space call `onShowPicker`.
+ */
+export default function SpaceRow({ selectedSpaceId, onShowPicker }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const spaces = useBrowserStore(selectSpaceSequence);
+  const switchToSpace = useSpaceSwitch();
+  const scrollViewRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const selectedIndex = spaces.findIndex((space) => space.id === selectedSpaceId);
+
+  useEffect(() => {
+    const x = PADDING + (selectedIndex + 0.5) * MIN_TOUCH_SIZE - viewportWidth / 2;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, x), animated: false });
+  }, [selectedIndex, viewportWidth]);
+
+  return (
+    <View style={[styles.capsule, { backgroundColor: theme.surface }]}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        scrollsToTop={false}
+        showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {spaces.map((space, index) => (
+          <SpaceButton
+            key={space.id}
+            space={space}
+            isSelected={index === selectedIndex}
+            onPress={() => (index === selectedIndex ? onShowPicker() : switchToSpace(space.id))}
+          />
+        ))}
+        <IconButton
+          iconName="chevron-up"
+          iconSize={18}
+          color="secondaryText"
+          label={t('tabSwitcher.allSpaces')}
+          onPress={onShowPicker}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  capsule: { flexShrink: 1, borderRadius: RADII.capsule, boxShadow: SHADOWS.card },
+  scrollView: { flexGrow: 0, borderRadius: BUTTON_HEIGHT / 2 },
+  content: { padding: PADDING },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center'
+  }
+});
