@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import useContentInsets from '../../hooks/useContentInsets';
+import KeyboardSpacer from './KeyboardSpacer';
+
+/** A row of controls at the bottom of a screen, above the keyboard and the home indicator. */
+export default function ScreenFooter({ children }) {
+  const { horizontal } = useContentInsets();
+  return (
+    <View>
+      <View style={[styles.row, { paddingHorizontal: horizontal }]}>{children}</View>
+      <KeyboardSpacer />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 8 }
+});

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, TILE_SIZE } from '../../constants/Tokens';
+import useAddFavorite from '../../hooks/useAddFavorite';
+import useFavoriteActions from '../../hooks/useFavoriteActions';
+import useFavoriteGroups from '../../hooks/useFavoriteGroups';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Icon from '../common/Icon';
+import SectionLabel from '../common/SectionLabel';
+import Tile from '../common/Tile';
+import FavoriteTile from './FavoriteTile';
+import FolderTile from './FolderTile';
+import TileGrid, { TILE_COLUMN_COUNT } from './TileGrid';
+
+const MAX_TILE_COUNT = 3 * TILE_COLUMN_COUNT;
+
+/** The first favorites and folders of a space. `onEdit(folderId?)` opens the Favorites screen. */
+export default function FavoritesSection({ spaceId, onEdit }) {
+  const { t } = useTranslation();
+  const { folders, getFolderFavorites } = useFavoriteGroups(spaceId);
+  const getFavoriteHandlers = useFavoriteActions();
+  const promptNewFavorite = useAddFavorite(spaceId);
+
+  const favorites = getFolderFavorites(null);
+  const recordCount = favorites.length + folders.length;
+  // "Add" always takes one tile, and "Show all" another when the records do not fit.
+  const isTruncated = recordCount > MAX_TILE_COUNT - 1;
+  const visibleCount = isTruncated ? MAX_TILE_COUNT - 2 : recordCount;
+  const visibleFavorites = favorites.slice(0, visibleCount);
+  const visibleFolders = folders.slice(0, visibleCount - visibleFavorites.length);
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <SectionLabel style={styles.label}>{t('favorites.title')}</SectionLabel>
+        <Button
+          label={t('favorites.edit')}
+          aria-label={t('favorites.editLabel')}
+          variant="plain"
+          onPress={() => onEdit()}
+          style={styles.editButton}
+        />
+      </View>
+      <TileGrid>
+        {visibleFavorites.map((favorite) => (
+          <FavoriteTile
+            key={favorite.id}
+            favorite={favorite}
+            handlers={getFavoriteHandlers(favorite, favorites)}
+          />
+        ))}
+        {visibleFolders.map((folder) => (
+          <FolderTile
+            key={folder.id}
+            folder={folder}
+            favorites={getFolderFavorites(folder.id)}
+            onOpen={onEdit}
+          />
+        ))}
+        {isTruncated && (
+          <Tile title={t('favorites.showAll')} background="fill" onPress={() => onEdit()}>
+            <Icon name="grid-outline" />
+          </Tile>
+        )}
+        <Tile
+          title={t('favorites.add')}
+          label={t('favorites.addLabel')}
+          background="fill"
+          onPress={promptNewFavorite}
+        >
+          <Icon name="add" size={26} />
+        </Tile>
+      </TileGrid>
+      {recordCount === 0 && (
+        <View style={styles.hint}>
+          <AppText color="gradientText" numberOfLines={3} isControlLabel>
+            {t('favorites.startHint')}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1, paddingTop: 0, paddingBottom: 0 },
+  editButton: { paddingHorizontal: 4 },
+  hint: {
+    position: 'absolute',
+    top: MIN_TOUCH_SIZE,
+    left: `${100 / TILE_COLUMN_COUNT}%`,
+    right: 0,
+    height: TILE_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 8
+  }
+});

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Switch, View } from 'react-native';
+import useBrowserStore from '../../hooks/useBrowserStore';
+import useSpaceManagement from '../../hooks/useSpaceManagement';
+import useTheme from '../../hooks/useTheme';
+import IconBadge from '../common/IconBadge';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+
+/** The rows of the Space editor that lock, reorder, sign out of and delete a saved `space`. */
+export default function SpaceManagementRows({ space, onReorder, onDeleted }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const isLastSpace = useBrowserStore((state) => state.spaces.length === 1);
+  const { changeLock, confirmSignOut, confirmDeletion } = useSpaceManagement(space);
+
+  async function deleteSpace() {
+    if (await confirmDeletion()) onDeleted();
+  }
+
+  return (
+    <View style={styles.groups}>
+      <ListGroup>
+        <ListRow
+          title={t('spaceEditor.lock')}
+          subtitle={t('spaceEditor.lockDetail')}
+          lineCount={3}
+          leading={<IconBadge iconName="lock-closed" />}
+          control={
+            <Switch
+              aria-label={t('spaceEditor.lock')}
+              value={space.requiresAuthentication}
+              onValueChange={changeLock}
+              trackColor={{ true: theme.accent }}
+              style={styles.switch}
+            />
+          }
+        />
+        {!isLastSpace && (
+          <ListRow
+            title={t('spaceEditor.reorder')}
+            lineCount={3}
+            leading={<IconBadge iconName="swap-vertical" />}
+            trailingIconName="chevron-forward"
+            onPress={onReorder}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          title={t('spaceEditor.signOut')}
+          titleColor="danger"
+          lineCount={3}
+          leading={<IconBadge iconName="log-out-outline" color="danger" background="background" />}
+          onPress={confirmSignOut}
+        />
+        <ListRow
+          title={t('spaceEditor.delete')}
+          subtitle={isLastSpace ? t('spaceEditor.lastSpace') : undefined}
+          titleColor={isLastSpace ? 'secondaryText' : 'danger'}
+          lineCount={3}
+          leading={
+            <IconBadge
+              iconName="trash-outline"
+              color={isLastSpace ? 'secondaryText' : 'danger'}
+              background="background"
+            />
+          }
+          disabled={isLastSpace}
+          onPress={deleteSpace}
+        />
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: 16, marginTop: 20 },
+  switch: { marginHorizontal: 10 }
+});
