@@ -135,6 +135,14 @@ for (const isMobile of [true, false]) {
     };
 
     for (const [name, html] of Object.entries(documents)) {
+      test(`scales ${name} when injected before it is parsed`, async ({ page }) => {
+        await openDocument(page, html);
+        const { width } = await page.locator('b').boundingBox();
+        await page.addInitScript(buildTextSizeScript(200));
+        await page.reload();
+        expect((await page.locator('b').boundingBox()).width / width).toBeCloseTo(2, 0);
+      });
+
       test(`scales and restores the text of ${name}`, async ({ page }) => {
         await openDocument(page, html);
         const widths = [];

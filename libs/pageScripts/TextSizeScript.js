@@ -9,19 +9,6 @@ import { wrapScript } from './ScriptWrapper';
 export function buildTextSizeScript(percentage) {
   return wrapScript(`
     const percentage = ${Number(percentage) || DEFAULT_TEXT_SIZE_PERCENTAGE};
-    if (document.documentElement?.hasAttribute('${READER_ATTRIBUTE}')) {
-      document.documentElement.style.setProperty('${TEXT_SCALE_PROPERTY}', percentage / 100);
-      return;
-    }
-
-    const stateKey = Symbol.for('textSize');
-    window[stateKey]?.controller.abort();
-    window[stateKey]?.styleSheet.replaceSync('');
-    if (percentage === ${DEFAULT_TEXT_SIZE_PERCENTAGE}) return;
-    const styleSheet = window[stateKey]?.styleSheet ?? addStyleSheet();
-    const controller = new AbortController();
-    window[stateKey] = { styleSheet, controller };
-    styleSheet.replaceSync('* { -webkit-text-size-adjust: ' + percentage + '% !important; }');
 
     const measureText = (textSizeAdjust) => {
       const probe = document.createElement('div');
@@ -33,11 +20,35 @@ export function buildTextSizeScript(percentage) {
       probe.remove();
       return width;
     };
-    const zoomIfUnadjusted = () => {
-      if (measureText('200%') !== measureText('100%')) return;
-      styleSheet.replaceSync(':root { zoom: ' + percentage + '% !important; }');
+
+    const scalePage = () => {
+      const stateKey = Symbol.for('textSize');
+      window[stateKey]?.controller.abort();
+      window[stateKey]?.styleSheet.replaceSync('');
+      if (percentage === ${DEFAULT_TEXT_SIZE_PERCENTAGE}) return;
+      const styleSheet = window[stateKey]?.styleSheet ?? addStyleSheet();
+      const controller = new AbortController();
+      window[stateKey] = { styleSheet, controller };
+      styleSheet.replaceSync('* { -webkit-text-size-adjust: ' + percentage + '% !important; }');
+
+      const zoomIfUnadjusted = () => {
+        if (measureText('200%') !== measureText('100%')) return;
+        styleSheet.replaceSync(':root { zoom: ' + percentage + '% !important; }');
+      };
+      if (document.readyState !== 'loading') zoomIfUnadjusted();
+      else addEventListener('DOMContentLoaded', zoomIfUnadjusted, { signal: controller.signal });
     };
-    if (document.readyState !== 'loading') zoomIfUnadjusted();
-    else addEventListener('DOMContentLoaded', zoomIfUnadjusted, { signal: controller.signal });
+
+    // At commit, the root element may not have been parsed yet.
+    const scaleDocument = () => {
+      const root = document.documentElement;
+      if (!root) return;
+      observer.disconnect();
+      if (!root.hasAttribute('${READER_ATTRIBUTE}')) scalePage();
+      else root.style.setProperty('${TEXT_SCALE_PROPERTY}', percentage / 100);
+    };
+    const observer = new MutationObserver(scaleDocument);
+    observer.observe(document, { childList: true });
+    scaleDocument();
   `);
 }
