@@ -43,7 +43,7 @@ export function setActiveTab({ spaces, tabs }, spaceId, activeTabId, context) {
   };
 }
 
-/** Returns `{ spaces, tabs }`. If the active tab left the space, the most recent one replaces it. */
+/** Returns `{ spaces, tabs }`. An active tab that is gone is replaced by the most recent one. */
 export function replaceMissingActiveTab({ spaces, tabs }, spaceId, context) {
   const { activeTabId } = findRecord(spaces, spaceId);
   if (activeTabId === null || findOpenTab(tabs, activeTabId)?.spaceId === spaceId) {

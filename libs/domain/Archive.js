@@ -15,7 +15,7 @@ import { TAB_LIMIT, exceedsTabLimit } from './Tabs';
 
 const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
-// An earlier time means that the clock was reset. Tabs archived then would be purged once it is set.
+// An earlier time means a reset clock. Tabs archived then would be purged once it is corrected.
 const MIN_PLAUSIBLE_TIME = Date.UTC(2020, 0, 1);
 const CLOCK_JUMP_THRESHOLD = 300 * DAY;
 const CLOCK_CONFIRMATION_PERIOD = 7 * DAY;
@@ -25,8 +25,22 @@ export function getTimeUntilArchive(tab, archiveIntervalHours, now) {
   return Math.min(Date.parse(tab.lastOpenedAt) - now, 0) + archiveIntervalHours * HOUR;
 }
 
+// Lists every field of a tab: object spread is too slow on Hermes for 10,000 tabs at launch.
 function toArchivedTab(tab, archivedAt) {
-  return { ...tab, state: 'archived', archivedAt };
+  return {
+    id: tab.id,
+    spaceId: tab.spaceId,
+    url: tab.url,
+    title: tab.title,
+    faviconUri: tab.faviconUri,
+    state: 'archived',
+    pinned: tab.pinned,
+    folderId: tab.folderId,
+    scrollY: tab.scrollY,
+    lastOpenedAt: tab.lastOpenedAt,
+    archivedAt,
+    order: tab.order
+  };
 }
 
 /**
@@ -46,41 +60,44 @@ function purgeExpiredTabs(tabs, purgeCutoff, now) {
 }
 
 /**
- * The archive check for all spaces. `archivedSpaceIds` has the `spaceId` of each archived tab.
+ * The archive check for all spaces. Returns the `count` of archived tabs and their `spaceIds`.
  * A `lastOpenedAt` in the future, left by a clock change, is reset to `now`.
  */
 export function archiveStaleTabs(records, now) {
-  if (now < MIN_PLAUSIBLE_TIME) return { archivedSpaceIds: [] };
+  if (now < MIN_PLAUSIBLE_TIME) return { count: 0, spaceIds: [] };
   const timestamp = toTimestamp(now);
   const staleCutoff = toTimestamp(now - records.settings.archiveIntervalHours * HOUR);
   const purgeCutoff = toTimestamp(now - ARCHIVE_RETENTION_DAYS * DAY);
-  const activeTabIds = new Set(records.spaces.map((space) => space.activeTabId));
-  const archivedSpaceIds = [];
+  const summaries = records.spaces.map(({ id, activeTabId }) => ({ id, activeTabId, count: 0 }));
+  const summariesBySpaceId = new Map(summaries.map((summary) => [summary.id, summary]));
+  let summary = summaries[0];
   let hasExpiredTabs = false;
-  let tabs = records.tabs;
+  let hasFutureTabs = false;
 
-  function replaceTab(index, tab) {
-    if (tabs === records.tabs) tabs = tabs.slice();
-    tabs[index] = tab;
-  }
-
-  // Runs at launch on every tab: compares ISO strings, and copies the array only on a change.
-  const storedTabs = records.tabs;
-  for (let index = 0, tabCount = storedTabs.length; index < tabCount; index++) {
-    const tab = storedTabs[index];
+  // Runs at launch on every tab, so it compares ISO strings instead of parsing dates, and
+  // consecutive tabs of a space share one lookup.
+  const checkedTabs = records.tabs.slice();
+  for (let index = 0, tabCount = checkedTabs.length; index < tabCount; index++) {
+    const tab = checkedTabs[index];
     if (tab.archivedAt !== null) {
       if (tab.archivedAt < purgeCutoff) hasExpiredTabs = true;
     } else if (tab.pinned) {
       continue;
+    } else if (tab.lastOpenedAt <= staleCutoff) {
+      if (tab.spaceId !== summary.id) summary = summariesBySpaceId.get(tab.spaceId);
+      if (tab.id === summary.activeTabId) continue;
+      checkedTabs[index] = toArchivedTab(tab, timestamp);
+      summary.count++;
     } else if (tab.lastOpenedAt > timestamp) {
-      replaceTab(index, { ...tab, lastOpenedAt: timestamp });
-    } else if (tab.lastOpenedAt <= staleCutoff && !activeTabIds.has(tab.id)) {
-      replaceTab(index, toArchivedTab(tab, timestamp));
-      archivedSpaceIds.push(tab.spaceId);
+      checkedTabs[index] = { ...tab, lastOpenedAt: timestamp };
+      hasFutureTabs = true;
     }
   }
+  const count = summaries.reduce((total, entry) => total + entry.count, 0);
+  const spaceIds = summaries.filter((entry) => entry.count > 0).map((entry) => entry.id);
+  let tabs = count > 0 || hasFutureTabs ? checkedTabs : records.tabs;
   if (hasExpiredTabs) tabs = purgeExpiredTabs(tabs, purgeCutoff, now);
-  return { changes: { tabs }, archivedSpaceIds };
+  return { changes: { tabs }, count, spaceIds };
 }
 
 /** Archives the least recently opened unpinned tabs of a space, other than its active tab. */

@@ -65,9 +65,12 @@ function repairTabs(spaces, storedTabs, spaceIds, spaceIdsByFolderId) {
   const activeTabIdsBySpaceId = new Map(spaces.map((space) => [space.id, space.activeTabId]));
   const openActiveTabIds = new Set([null]);
   let hasDanglingReference = false;
+  let previousSpaceId;
+  let activeTabId;
   for (let index = 0, tabCount = storedTabs.length; index < tabCount; index++) {
     const { id, spaceId, folderId, archivedAt } = storedTabs[index];
-    const activeTabId = activeTabIdsBySpaceId.get(spaceId);
+    if (spaceId !== previousSpaceId) activeTabId = activeTabIdsBySpaceId.get(spaceId);
+    previousSpaceId = spaceId;
     if (activeTabId === id && archivedAt === null) openActiveTabIds.add(id);
     if (
       activeTabId === undefined ||

@@ -39,7 +39,7 @@ export function getUnusedColor(spaces) {
   return COLOR_HEXES[useCounts.indexOf(Math.min(...useCounts))];
 }
 
-/** A space record that sorts after `spaces`. Appearance fields that are not a preset get defaults. */
+/** A space record that sorts after `spaces`. Invalid appearance fields get defaults. */
 export function buildSpaceRecord(spaces, { id, dataStoreId, name, ...appearance }, now) {
   return {
     id,
@@ -60,7 +60,7 @@ export function isSpaceLocked(space, unlockedSpaceIds) {
   return space.requiresAuthentication && !unlockedSpaceIds.includes(space.id);
 }
 
-/** Makes `spaceId` the space to launch into. `previousSpaceId` is the space that the user leaves. */
+/** Makes `spaceId` the space to launch into. `previousSpaceId` is the one being left. */
 export function enterSpace(records, spaceId, previousSpaceId, context) {
   const space = findRecord(records.spaces, spaceId);
   if (!space) return NOT_FOUND;

@@ -1,6 +1,6 @@
 import { filterRecords } from '../domain/Records';
 
-// The first delay lets React unmount the web views. After the last attempt, the next launch retries.
+// The first delay lets React unmount the web views. The next launch retries after the last one.
 export const REMOVAL_DELAYS = [500, 5000, 30000];
 
 /** Removes the web engine's data stores that are listed in `pendingDataStoreIds`. */

@@ -6,8 +6,8 @@ import {
   serializeValue
 } from './StorageSchema';
 
-export const TAB_WRITE_DELAY = 5000;
-export const HISTORY_WRITE_DELAY = 30000;
+const TAB_WRITE_DELAY = 5000;
+const HISTORY_WRITE_DELAY = 30000;
 
 const REVERSED_NAMES = STORED_NAMES.slice().reverse();
 
@@ -45,12 +45,8 @@ export function createPersistence({ storage, getState, onWriteFailed }) {
   async function rewriteStaleValues() {
     for (const name of REVERSED_NAMES) {
       if (!staleNames.has(name)) continue;
-      try {
-        await writeValue(name, persisted);
-        staleNames.delete(name);
-      } catch {
-        continue;
-      }
+      staleNames.delete(name);
+      await writeValue(name, persisted).catch(() => staleNames.add(name));
     }
   }
 
@@ -123,7 +119,7 @@ export function createPersistence({ storage, getState, onWriteFailed }) {
     save,
     runWhenIdle,
 
-    /** Registers loaded `values` as persisted, and rewrites those in `repairedNames`. Call when idle. */
+    /** Registers loaded `values` as persisted and rewrites `repairedNames`. Call when idle. */
     setPersistedValues(values, repairedNames) {
       persisted = { ...persisted, ...values };
       latest = persisted;

@@ -48,7 +48,7 @@ export function createRuleRunner({ getState, setState, persistence, getNow, crea
   return { scrollOffsets, commitChanges, applyRule, applySpaceRule, applyTabRule };
 }
 
-/** Replaces the `deletion` in a rule's result with an `undo` function that passes it to `reinsert`. */
+/** Replaces the `deletion` in a rule's result with an `undo` that passes it to `reinsert`. */
 export function attachUndo({ deletion, ...result }, reinsert) {
   return deletion ? { ...result, undo: () => reinsert(deletion) } : result;
 }

@@ -41,6 +41,14 @@ describe('the archive check', () => {
     }
   );
 
+  test('changes only state and archivedAt of a tab that it archives', async () => {
+    const tab = buildOpenTab('tab', DAY, { scrollY: 40, faviconUri: 'home_example.com.png' });
+    const { getState } = await openStore({ tabs: [tab] });
+    expect(getState().tabs).toEqual([
+      { ...tab, state: 'archived', archivedAt: getPastTimestamp(0) }
+    ]);
+  });
+
   test('exempts pinned tabs and the active tab of every space', async () => {
     const { getState } = await openStore({
       spaces: buildTwoSpaces({ home: { activeTabId: 'a' }, work: { activeTabId: 'b' } }),

@@ -4,15 +4,12 @@ import { selectCurrentSpaceId } from '../Selectors';
 export function createArchiveActions({ getState, applyRule, onNotice, faviconCache }) {
   return {
     archiveStaleTabs() {
-      const { archivedSpaceIds = [] } = applyRule((records, { now }) =>
+      const { count = 0, spaceIds } = applyRule((records, { now }) =>
         Archive.archiveStaleTabs(records, now)
       );
-      const count = archivedSpaceIds.length;
       if (count > 0) {
         const currentSpaceId = selectCurrentSpaceId(getState());
-        const spaceId = archivedSpaceIds.includes(currentSpaceId)
-          ? currentSpaceId
-          : archivedSpaceIds[0];
+        const spaceId = spaceIds.includes(currentSpaceId) ? currentSpaceId : spaceIds[0];
         onNotice({ type: 'tabsArchived', count, spaceId });
       }
       return { count };
