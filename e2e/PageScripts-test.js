@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
+import { launchChromium } from '../dev/engine/Chromium';
 import { parsePageMessage } from '../libs/domain/PageMessage';
 import { buildReaderDocument } from '../libs/format/ReaderDocument';
 import {
@@ -20,6 +21,19 @@ const READER_OPTIONS = {
   isDark: false,
   textSizePercentage: 100
 };
+
+// These pages are fulfilled by Playwright, so neither the preview nor the test sites are started.
+const test = baseTest.extend({
+  browser: [
+    async ({}, provideBrowser) => {
+      const sites = { resolverRules: [], publicKeyHash: '' };
+      const browser = await launchChromium({ sites, scale: 1, isLoopbackOnly: true });
+      await provideBrowser(browser);
+      await browser.close();
+    },
+    { scope: 'worker' }
+  ]
+});
 
 test.use({ viewport: { width: 393, height: 700 }, hasTouch: true });
 
