@@ -1,10 +1,10 @@
 // Checks what can be checked of the iPhone build without Xcode. Exits 1 if anything is wrong.
-const { findBundleProblems, measureBundle } = require('./ios/Bundle');
+const { findBundleProblems, listBundledSources, measureBundle } = require('./ios/Bundle');
 const { findProjectProblems, generateProject } = require('./ios/Project');
 const { findWebViewProblems, readWebViewSources } = require('./ios/WebViewPatches');
 
 function checkBundle() {
-  const bundle = measureBundle();
+  const bundle = { ...measureBundle(), sourcePaths: listBundledSources() };
   console.log(`Hermes bundle: ${bundle.byteCount} bytes from ${bundle.sourcePaths.length} files`);
   return findBundleProblems(bundle);
 }

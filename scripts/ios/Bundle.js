@@ -10,27 +10,35 @@ const PATCHED_SOURCE_PATHS = [
   'node_modules/react-native-webview/src/RNCWebViewNativeComponent.ts'
 ];
 
-/**
- * Exports the release bundle and returns { byteCount, fontCount, sourcePaths }: the size of the
- * Hermes bytecode, the number of font assets, and the bundled files relative to the project root.
- */
-function measureBundle() {
+function exportBundle(exportFlags, readOutput) {
   return withTemporaryDirectory((outputDirectory) => {
     runPackageScript('expo/bin/cli', [
       'export',
       '--platform=ios',
-      '--source-maps',
-      `--output-dir=${outputDirectory}`
+      `--output-dir=${outputDirectory}`,
+      ...exportFlags
     ]);
-    const { bundle, assets } = JSON.parse(readText(outputDirectory, 'metadata.json')).fileMetadata
-      .ios;
-    const { sources } = JSON.parse(readText(outputDirectory, `${bundle}.map`));
-    return {
-      byteCount: fs.statSync(path.join(outputDirectory, bundle)).size,
-      fontCount: assets.filter(({ ext }) => ext === 'ttf' || ext === 'otf').length,
-      sourcePaths: sources.map((source) => source.replace(/^\//, ''))
-    };
+    const { fileMetadata } = JSON.parse(readText(outputDirectory, 'metadata.json'));
+    return readOutput(path.join(outputDirectory, fileMetadata.ios.bundle), fileMetadata.ios.assets);
   });
+}
+
+/** Exports the release bundle. Returns the size of its Hermes bytecode and its number of fonts. */
+function measureBundle() {
+  return exportBundle([], (bundlePath, assets) => ({
+    byteCount: fs.statSync(bundlePath).size,
+    fontCount: assets.filter(({ ext }) => ext === 'ttf' || ext === 'otf').length
+  }));
+}
+
+/**
+ * Returns the bundled files, relative to the project root. This is a separate export because
+ * --source-maps moves debug information out of the bytecode, which would understate its size.
+ */
+function listBundledSources() {
+  return exportBundle(['--source-maps', '--no-bytecode'], (bundlePath) =>
+    JSON.parse(readText(`${bundlePath}.map`)).sources.map((source) => source.replace(/^\//, ''))
+  );
 }
 
 function findBundleProblems({ byteCount, fontCount, sourcePaths }) {
@@ -51,4 +59,4 @@ function findBundleProblems({ byteCount, fontCount, sourcePaths }) {
   ]);
 }
 
-module.exports = { MAX_BUNDLE_BYTE_COUNT, findBundleProblems, measureBundle };
+module.exports = { MAX_BUNDLE_BYTE_COUNT, findBundleProblems, listBundledSources, measureBundle };
