@@ -25,6 +25,7 @@ const READER_OPTIONS = {
 // These pages are fulfilled by Playwright, so neither the preview nor the test sites are started.
 const test = baseTest.extend({
   browser: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provideBrowser) => {
       const sites = { resolverRules: [], publicKeyHash: '' };
       const browser = await launchChromium({ sites, scale: 1, isLoopbackOnly: true });
