@@ -24,7 +24,8 @@ function wrapInAct(controls) {
 
 /**
  * Returns `{ services, ...controls }` for Jest. `options` are those of createDevice, plus `device`,
- * `isLandscape`, `isPatched`, `failingCalls` (names such as 'storage.multiGet') and `faviconFiles`.
+ * `isLandscape`, `isPatched`, `failingCalls` (names such as 'storage.multiGet'),
+ * `areStorageReadsFailing` and `faviconFiles`.
  */
 export function createFakeServices(options = {}) {
   const { faviconFiles = new Map(), isPatched = true } = options;
@@ -65,33 +66,18 @@ export function createFakeServices(options = {}) {
     sharing: { shareUrl: resolveCall },
     appIcon: { setAppIcon: resolveCall },
     authentication: { authenticate: async () => authenticationResult },
-    storage: {}
+    storage: mockStorage
   };
-  const services = observeCalls(commands, (call) => calls.push(call));
-
-  for (const name of [...STORAGE_READS, ...STORAGE_WRITES]) {
-    const method = name.split('.')[1];
-    services.storage[method] = (...parameters) => {
-      calls.push({ name, parameters });
-      return mockStorage[method](...parameters);
-    };
-  }
-  for (const [serviceName, service] of Object.entries(services)) {
-    for (const [method, member] of Object.entries(service)) {
-      if (typeof member !== 'function') continue;
-      const name = `${serviceName}.${method}`;
-      service[method] = (...parameters) => {
-        if (!failingCalls.has(name)) return member(...parameters);
-        calls.push({ name, parameters });
-        return Promise.reject(new Error(`${name} was set to fail`));
-      };
-    }
-  }
+  const services = observeCalls(commands, (call) => {
+    calls.push(call);
+    if (failingCalls.has(call.name))
+      return Promise.reject(new Error(`${call.name} was set to fail`));
+  });
 
   function setCallsFailing(names, isFailing = true) {
     names.forEach((name) => (isFailing ? failingCalls.add(name) : failingCalls.delete(name)));
   }
-  setCallsFailing(STORAGE_READS, Boolean(options.areStorageReadsFailing));
+  if (options.areStorageReadsFailing) setCallsFailing(STORAGE_READS);
 
   const SafeAreaProvider = createSafeAreaProvider(getScreen(options.device, options.isLandscape));
   return {

@@ -7,6 +7,7 @@ import { SCREEN } from './Options';
 import './Preview.css';
 import SystemDialog from './SystemDialog';
 import { useSystemState } from './SystemState';
+import useTapOnlyClicks from './useTapOnlyClicks';
 
 const DISCONNECTED_DIALOG = {
   title: 'The preview is disconnected',
@@ -51,6 +52,7 @@ function SystemOverlays() {
 
 export default function PhoneFrame({ controls, children }) {
   const { width, height, hasHomeButton, isLandscape } = SCREEN;
+  useTapOnlyClicks();
   const windowSize = useWindowDimensions();
   const hasBezel = windowSize.width !== width || windowSize.height !== height;
   return (

@@ -118,7 +118,7 @@ export async function createPreviewServices() {
   };
   const services = observeCalls(
     { ...device.services, ...createSystemServices(presets), linking },
-    (call) => callEngine('reportCall', call)
+    (call) => void callEngine('reportCall', call)
   );
   const SafeAreaProvider = createSafeAreaProvider(SCREEN);
   return {

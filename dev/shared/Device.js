@@ -1,4 +1,5 @@
 const KEYBOARD_DURATION = 250;
+const QUERY_PATTERN = /^(subscribe|uses|get(AppState|LanguageTags|FaviconUri))/;
 
 function createSignal(initialValue) {
   const listeners = new Set();
@@ -76,18 +77,19 @@ export function createPickedFile({ name, text, size = new TextEncoder().encode(t
   return { name, size, readText: async () => text, release() {} };
 }
 
-/** Wraps every command of `services` so that `onCall({ name, parameters })` runs before it. */
+/**
+ * Wraps every command of `services` so that `onCall({ name, parameters })` runs before it.
+ * If `onCall` returns a value, the command does not run and that value is its result.
+ */
 export function observeCalls(services, onCall) {
   const mapValues = (object, mapValue) =>
     Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]));
 
   return mapValues(services, (service, serviceName) =>
     mapValues(service, (member, memberName) => {
-      if (typeof member !== 'function' || /^(subscribe|get|uses)/.test(memberName)) return member;
-      return (...parameters) => {
-        onCall({ name: `${serviceName}.${memberName}`, parameters });
-        return member(...parameters);
-      };
+      if (typeof member !== 'function' || QUERY_PATTERN.test(memberName)) return member;
+      return (...parameters) =>
+        onCall({ name: `${serviceName}.${memberName}`, parameters }) ?? member(...parameters);
     })
   );
 }

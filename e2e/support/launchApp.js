@@ -14,7 +14,9 @@ const STORAGE_WRITES = ['storage.multiSet', 'storage.multiRemove'];
 
 /**
  * Starts the preview with an engine and test sites of its own, and resolves once the app has hidden
- * its splash screen. docs/development.md lists the options and the returned controls.
+ * its splash screen. `records` seeds storage (see dev/SampleRecords.js), `initialUrl` is a cold-start
+ * link, a null `authenticationResult` shows the Face ID dialog, `failingCalls` names storage calls
+ * that reject, and `beforeLoad(page)` runs before the app does.
  */
 async function launchApp({
   records,
