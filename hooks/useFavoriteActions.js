@@ -62,7 +62,11 @@ export default function useFavoriteActions(onPageOpened) {
         iconName: 'add-circle-outline',
         onPress: () => openPage(openInNewTab, favorite)
       },
-      { label: t('common.rename'), iconName: 'pencil', onPress: () => promptRename(favorite) },
+      {
+        label: t('common.rename'),
+        iconName: 'pencil-outline',
+        onPress: () => promptRename(favorite)
+      },
       {
         label: t('favorites.moveToFolder'),
         iconName: 'folder-outline',

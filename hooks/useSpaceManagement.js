@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useActions } from './useBrowserStore';
 import useExclusiveTask from './useExclusiveTask';
-import useSheets from './useSheets';
+import useSpaceConfirmation from './useSpaceConfirmation';
 import { useOwnerAuthentication } from './useSpaceUnlock';
 import useToast from './useToast';
 
 /** The editor's actions that apply at once. `confirmDeletion()` resolves with true if it deleted. */
-export default function useSpaceManagement({ id, name }) {
+export default function useSpaceManagement({ id, name }, colorHex) {
   const { t } = useTranslation();
   const { deleteSpace, setSpaceLock, signOutOfSpace } = useActions();
-  const { confirmAction } = useSheets();
+  const confirmDestruction = useSpaceConfirmation(colorHex);
   const { showToast } = useToast();
   const authenticateOwner = useOwnerAuthentication();
   const runExclusively = useExclusiveTask();
@@ -24,12 +24,11 @@ export default function useSpaceManagement({ id, name }) {
   }
 
   async function confirmSignOut() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDestruction({
       iconName: 'log-out',
       title: t('spaceEditor.signOutTitle', { name }),
       message: t('spaceEditor.signOutMessage'),
-      confirmLabel: t('spaceEditor.signOutConfirm'),
-      isDestructive: true
+      confirmLabel: t('spaceEditor.signOutConfirm')
     });
     if (!isConfirmed) return;
     const { error } = signOutOfSpace(id);
@@ -37,12 +36,11 @@ export default function useSpaceManagement({ id, name }) {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDestruction({
       iconName: 'trash',
       title: t('spaceEditor.deleteTitle', { name }),
       message: t('spaceEditor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true
+      confirmLabel: t('common.delete')
     });
     if (!isConfirmed) return false;
     const { error } = deleteSpace(id);

@@ -41,7 +41,7 @@ export default function FirstRunScreen() {
   );
 
   return (
-    <SpaceScreen space={draft.fields} gradientHeight={380}>
+    <SpaceScreen space={draft.fields} gradientHeight={isLandscape ? 130 : 380}>
       <View style={[styles.form, { paddingTop: top }]}>
         <SpaceForm draft={draft} header={introduction} />
       </View>

@@ -13,7 +13,8 @@ import TextureOptions from '../components/spaces/TextureOptions';
 import { ROUTES } from '../constants/Routes';
 import { SPACE_ICON_NAMES, SPACE_TEXTURES } from '../constants/SpacePresets';
 import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
-import useSheets from '../hooks/useSheets';
+import useContentInsets from '../hooks/useContentInsets';
+import useSpaceConfirmation from '../hooks/useSpaceConfirmation';
 import useSpaceDraft from '../hooks/useSpaceDraft';
 import useToast from '../hooks/useToast';
 import { getUnusedColor } from '../libs/domain/Spaces';
@@ -33,23 +34,22 @@ export default function SpaceEditorScreen({ navigation, route }) {
   const spaceId = route.params?.spaceId;
   const { t } = useTranslation();
   const { createSpace, updateSpace } = useActions();
-  const { showChoice } = useSheets();
   const { showToast } = useToast();
+  const { isLandscape } = useContentInsets();
   const spaces = useBrowserStore((state) => state.spaces);
   const space = useBrowserStore((state) => selectSpace(state, spaceId));
   const isLocked = useBrowserStore((state) => selectIsSpaceLocked(state, spaceId));
   const draft = useSpaceDraft(space ?? buildDefaultFields(spaces));
+  const confirmDestruction = useSpaceConfirmation(draft.fields.colorHex);
   const isFinishedRef = useRef(false);
 
   function confirmDiscard() {
-    return showChoice({
+    return confirmDestruction({
       iconName: 'create',
       title: t('spaceEditor.discardTitle'),
       message: t('spaceEditor.discardMessage'),
-      choices: [
-        { label: t('spaceEditor.discard'), value: true, variant: 'destructive' },
-        { label: t('spaceEditor.keepEditing'), value: false, variant: 'surface' }
-      ]
+      confirmLabel: t('spaceEditor.discard'),
+      cancelLabel: t('spaceEditor.keepEditing')
     });
   }
 
@@ -80,7 +80,7 @@ export default function SpaceEditorScreen({ navigation, route }) {
   }
 
   return (
-    <SpaceScreen space={draft.fields} gradientHeight={280}>
+    <SpaceScreen space={draft.fields} gradientHeight={isLandscape ? 150 : 280}>
       <SpaceEditorHeader
         title={spaceId ? t('spaceEditor.editTitle') : t('spacePicker.newSpace')}
         space={draft.fields}
@@ -100,12 +100,13 @@ export default function SpaceEditorScreen({ navigation, route }) {
         {space && (
           <SpaceManagementRows
             space={space}
+            colorHex={draft.fields.colorHex}
             onReorder={() => navigation.popTo(ROUTES.spaces)}
             onDeleted={finishEditing}
           />
         )}
+        <KeyboardSpacer />
       </SpaceForm>
-      <KeyboardSpacer />
     </SpaceScreen>
   );
 }

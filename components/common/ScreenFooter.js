@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useContentInsets from '../../hooks/useContentInsets';
+import FooterBackground from './FooterBackground';
 import KeyboardSpacer from './KeyboardSpacer';
 
 /** A row of controls at the bottom of a screen, above the keyboard and the home indicator. */
@@ -7,6 +8,7 @@ export default function ScreenFooter({ children }) {
   const { horizontal } = useContentInsets();
   return (
     <View>
+      <FooterBackground />
       <View style={[styles.row, { paddingHorizontal: horizontal }]}>{children}</View>
       <KeyboardSpacer />
     </View>
@@ -14,5 +16,5 @@ export default function ScreenFooter({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 8 }
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 4 }
 });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/Tokens';
+import useContentInsets from '../../hooks/useContentInsets';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import { usePresentedSheet } from '../../hooks/useSheets';
 import { parseAddressInput } from '../../libs/domain/AddressInput';
@@ -17,6 +19,7 @@ import TextField from '../common/TextField';
 export default function AddFavoriteSheet({ page, onSubmit }) {
   const { t } = useTranslation();
   const { announce } = useDeviceSettings();
+  const { isLandscape } = useContentInsets();
   const { isOpen, closeSheet } = usePresentedSheet();
   const [address, setAddress] = useState(page?.url ?? '');
   const [title, setTitle] = useState(page?.title ?? '');
@@ -45,51 +48,67 @@ export default function AddFavoriteSheet({ page, onSubmit }) {
     returnKeyType: 'done'
   };
   const isCurrentPage = address === page?.url;
+  const columnStyle = isLandscape ? styles.column : undefined;
+  const buttons = (
+    <View style={[styles.row, columnStyle]}>
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={() => closeSheet()}
+        style={[styles.column, isLandscape && styles.compactButton]}
+      />
+      <Button
+        label={t('favorites.add')}
+        onPress={submitFavorite}
+        style={[styles.column, isLandscape && styles.compactButton]}
+      />
+    </View>
+  );
 
+  // In landscape the keyboard leaves room for two rows only.
   return (
     <Sheet
       header={
         <SheetHeader
           title={isCurrentPage ? t('favorites.addCurrentPage') : t('favorites.addLabel')}
+          trailing={isLandscape && buttons}
         />
       }
     >
-      <TextField
-        label={t('favorites.address')}
-        value={address}
-        errorMessage={errorMessage}
-        onChangeText={(text) => {
-          setAddress(text);
-          setErrorMessage(undefined);
-        }}
-        leading={<Icon name="globe-outline" size={18} color="secondaryText" />}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus={!page}
-        {...submitProps}
-      />
-      <TextField
-        label={t('favorites.optionalName')}
-        value={title}
-        onChangeText={setTitle}
-        leading={<Icon name="star-outline" size={18} color="secondaryText" />}
-        {...submitProps}
-      />
-      <View style={styles.buttons}>
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={() => closeSheet()}
-          style={styles.button}
+      <View style={isLandscape ? styles.row : styles.fields}>
+        <TextField
+          label={t('favorites.address')}
+          value={address}
+          errorMessage={errorMessage}
+          onChangeText={(text) => {
+            setAddress(text);
+            setErrorMessage(undefined);
+          }}
+          leading={<Icon name="globe-outline" size={18} color="secondaryText" />}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={!page}
+          style={columnStyle}
+          {...submitProps}
         />
-        <Button label={t('favorites.add')} onPress={submitFavorite} style={styles.button} />
+        <TextField
+          label={t('favorites.optionalName')}
+          value={title}
+          onChangeText={setTitle}
+          leading={<Icon name="star-outline" size={18} color="secondaryText" />}
+          style={columnStyle}
+          {...submitProps}
+        />
       </View>
+      {!isLandscape && buttons}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 }
+  fields: { gap: 12 },
+  row: { flexDirection: 'row', gap: 10 },
+  column: { flex: 1 },
+  compactButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 }
 });

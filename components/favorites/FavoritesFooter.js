@@ -1,40 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { BUTTON_HEIGHT, RADII } from '../../constants/Tokens';
-import Icon from '../common/Icon';
+import { StyleSheet, View } from 'react-native';
+import { FIELD_HEIGHT } from '../../constants/Tokens';
+import useContentInsets from '../../hooks/useContentInsets';
+import FooterBackground from '../common/FooterBackground';
 import IconButton from '../common/IconButton';
-import ScreenFooter from '../common/ScreenFooter';
-import TextField from '../common/TextField';
+import SearchBar from '../common/SearchBar';
+
+const BUTTON_GAP = 10;
 
 export default function FavoritesFooter({ query, onChangeQuery, onAdd }) {
   const { t } = useTranslation();
+  const { horizontal } = useContentInsets();
   return (
-    <ScreenFooter>
-      <TextField
-        label={t('favorites.search')}
-        value={query}
-        onChangeText={onChangeQuery}
-        leading={<Icon name="search" size={18} color="secondaryText" />}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.search}
-        fieldStyle={styles.searchField}
-      />
+    <View style={styles.footer}>
+      <FooterBackground />
+      <View style={styles.search}>
+        <SearchBar label={t('favorites.search')} query={query} onChangeQuery={onChangeQuery} />
+      </View>
       <IconButton
         iconName="add"
         iconSize={26}
-        size={BUTTON_HEIGHT}
+        size={FIELD_HEIGHT}
         color="onAccent"
         background="accent"
         label={t('favorites.addLabel')}
         onPress={onAdd}
+        style={[styles.button, { marginLeft: BUTTON_GAP - horizontal, marginRight: horizontal }]}
       />
-    </ScreenFooter>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { flexDirection: 'row' },
   search: { flex: 1 },
-  searchField: { minHeight: BUTTON_HEIGHT, borderRadius: RADII.capsule }
+  button: { marginTop: 4 }
 });

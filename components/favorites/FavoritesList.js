@@ -67,6 +67,7 @@ export default function FavoritesList({
       initialNumToRender={9}
       maxToRenderPerBatch={4}
       windowSize={5}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: horizontal }}
     />

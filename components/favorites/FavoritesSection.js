@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, TILE_SIZE } from '../../constants/Tokens';
+import { MIN_TOUCH_SIZE } from '../../constants/Tokens';
 import useAddFavorite from '../../hooks/useAddFavorite';
 import useFavoriteActions from '../../hooks/useFavoriteActions';
 import useFavoriteGroups from '../../hooks/useFavoriteGroups';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
+import IconBadge from '../common/IconBadge';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
 import SectionLabel from '../common/SectionLabel';
 import Tile from '../common/Tile';
 import FavoriteTile from './FavoriteTile';
@@ -42,42 +44,50 @@ export default function FavoritesSection({ spaceId, onEdit }) {
           style={styles.editButton}
         />
       </View>
-      <TileGrid>
-        {visibleFavorites.map((favorite) => (
-          <FavoriteTile
-            key={favorite.id}
-            favorite={favorite}
-            handlers={getFavoriteHandlers(favorite, favorites)}
+      {recordCount === 0 ? (
+        <ListGroup>
+          <ListRow
+            title={t('favorites.addLabel')}
+            subtitle={t('favorites.startHint')}
+            label={t('favorites.addLabel')}
+            lineCount={3}
+            leading={<IconBadge iconName="add" size={44} />}
+            onPress={promptNewFavorite}
+            style={styles.emptyRow}
           />
-        ))}
-        {visibleFolders.map((folder) => (
-          <FolderTile
-            key={folder.id}
-            folder={folder}
-            favorites={getFolderFavorites(folder.id)}
-            onOpen={onEdit}
-          />
-        ))}
-        {isTruncated && (
-          <Tile title={t('favorites.showAll')} background="fill" onPress={() => onEdit()}>
-            <Icon name="grid-outline" />
+        </ListGroup>
+      ) : (
+        <TileGrid>
+          {visibleFavorites.map((favorite) => (
+            <FavoriteTile
+              key={favorite.id}
+              favorite={favorite}
+              handlers={getFavoriteHandlers(favorite, favorites)}
+            />
+          ))}
+          {visibleFolders.map((folder) => (
+            <FolderTile
+              key={folder.id}
+              folder={folder}
+              favorites={getFolderFavorites(folder.id)}
+              onOpen={onEdit}
+            />
+          ))}
+          {isTruncated && (
+            <Tile title={t('favorites.showAll')} background="fill" onPress={() => onEdit()}>
+              <Icon name="grid-outline" />
+            </Tile>
+          )}
+          <Tile
+            title={t('favorites.add')}
+            label={t('favorites.addLabel')}
+            // The first row lies on the gradient, where the fill color does not stand out.
+            background={recordCount < TILE_COLUMN_COUNT ? 'surface' : 'fill'}
+            onPress={promptNewFavorite}
+          >
+            <Icon name="add" size={26} />
           </Tile>
-        )}
-        <Tile
-          title={t('favorites.add')}
-          label={t('favorites.addLabel')}
-          background="fill"
-          onPress={promptNewFavorite}
-        >
-          <Icon name="add" size={26} />
-        </Tile>
-      </TileGrid>
-      {recordCount === 0 && (
-        <View style={styles.hint}>
-          <AppText color="gradientText" numberOfLines={3} isControlLabel>
-            {t('favorites.startHint')}
-          </AppText>
-        </View>
+        </TileGrid>
       )}
     </View>
   );
@@ -87,13 +97,5 @@ const styles = StyleSheet.create({
   header: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1, paddingTop: 0, paddingBottom: 0 },
   editButton: { paddingHorizontal: 4 },
-  hint: {
-    position: 'absolute',
-    top: MIN_TOUCH_SIZE,
-    left: `${100 / TILE_COLUMN_COUNT}%`,
-    right: 0,
-    height: TILE_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 8
-  }
+  emptyRow: { paddingVertical: 14 }
 });

@@ -17,7 +17,11 @@ export default function ReorderableSpaceRow({ space, reorderActions, onEdit }) {
   const { showActions } = useSheets();
   const isLocked = useBrowserStore((state) => selectIsSpaceLocked(state, space.id));
   const tabCount = useBrowserStore((state) => selectOpenTabs(state, space.id).length);
-  const editAction = { label: t('spaceEditor.editTitle'), iconName: 'pencil', onPress: onEdit };
+  const editAction = {
+    label: t('spaceEditor.editTitle'),
+    iconName: 'pencil-outline',
+    onPress: onEdit
+  };
 
   return (
     <GroupedItem isFirst isLast>

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/Limits';
 import { ROW_MIN_HEIGHT } from '../../constants/Tokens';
 import useContentInsets from '../../hooks/useContentInsets';
@@ -10,7 +10,7 @@ import TextField from '../common/TextField';
 import ColorOptions from './ColorOptions';
 import IconOptions from './IconOptions';
 
-const FIELD_MARGIN = 8;
+const FIELD_MARGIN = 16;
 
 /** The scrolling name, color and icon of `draft` (`useSpaceDraft`), between `header` and `children`. */
 export default function SpaceForm({ draft, header, children }) {
@@ -34,6 +34,7 @@ export default function SpaceForm({ draft, header, children }) {
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
       contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
     >
@@ -80,7 +81,7 @@ export default function SpaceForm({ draft, header, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 8 },
+  content: { paddingBottom: 16 },
   field: { minHeight: ROW_MIN_HEIGHT },
   counter: { fontVariant: ['tabular-nums'] }
 });

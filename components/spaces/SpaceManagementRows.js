@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useBrowserStore from '../../hooks/useBrowserStore';
 import useSpaceManagement from '../../hooks/useSpaceManagement';
-import useTheme from '../../hooks/useTheme';
 import IconBadge from '../common/IconBadge';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
+import SwitchRow from '../menu/SwitchRow';
 
-/** The rows of the Space editor that lock, reorder, sign out of and delete a saved `space`. */
-export default function SpaceManagementRows({ space, onReorder, onDeleted }) {
+/** The rows that lock, reorder, sign out of and delete a saved `space`. `colorHex` tints sheets. */
+export default function SpaceManagementRows({ space, colorHex, onReorder, onDeleted }) {
   const { t } = useTranslation();
-  const theme = useTheme();
   const isLastSpace = useBrowserStore((state) => state.spaces.length === 1);
-  const { changeLock, confirmSignOut, confirmDeletion } = useSpaceManagement(space);
+  const { changeLock, confirmSignOut, confirmDeletion } = useSpaceManagement(space, colorHex);
 
   async function deleteSpace() {
     if (await confirmDeletion()) onDeleted();
@@ -21,20 +20,13 @@ export default function SpaceManagementRows({ space, onReorder, onDeleted }) {
   return (
     <View style={styles.groups}>
       <ListGroup>
-        <ListRow
+        <SwitchRow
           title={t('spaceEditor.lock')}
           subtitle={t('spaceEditor.lockDetail')}
           lineCount={3}
           leading={<IconBadge iconName="lock-closed" />}
-          control={
-            <Switch
-              aria-label={t('spaceEditor.lock')}
-              value={space.requiresAuthentication}
-              onValueChange={changeLock}
-              trackColor={{ true: theme.accent }}
-              style={styles.switch}
-            />
-          }
+          isOn={space.requiresAuthentication}
+          onChange={changeLock}
         />
         {!isLastSpace && (
           <ListRow
@@ -75,6 +67,5 @@ export default function SpaceManagementRows({ space, onReorder, onDeleted }) {
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: 16, marginTop: 20 },
-  switch: { marginHorizontal: 10 }
+  groups: { gap: 16, marginTop: 20 }
 });
