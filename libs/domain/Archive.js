@@ -17,8 +17,6 @@ const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
 // An earlier time means a reset clock. Tabs archived then would be purged once it is corrected.
 const MIN_PLAUSIBLE_TIME = Date.UTC(2020, 0, 1);
-const CLOCK_JUMP_THRESHOLD = 300 * DAY;
-const CLOCK_CONFIRMATION_PERIOD = 7 * DAY;
 
 /** Milliseconds until `tab` is due for archiving; zero or negative if it is due. */
 export function getTimeUntilArchive(tab, archiveIntervalHours, now) {
@@ -41,22 +39,6 @@ function toArchivedTab(tab, archivedAt) {
     archivedAt,
     order: tab.order
   };
-}
-
-/**
- * Deletes the tabs archived before `purgeCutoff`. An age above CLOCK_JUMP_THRESHOLD suggests a
- * wrong clock, so such tabs are kept until some tab has a timestamp that is younger than the
- * threshold and older than CLOCK_CONFIRMATION_PERIOD.
- */
-function purgeExpiredTabs(tabs, purgeCutoff, now) {
-  const jumpCutoff = toTimestamp(now - CLOCK_JUMP_THRESHOLD);
-  const confirmationCutoff = toTimestamp(now - CLOCK_CONFIRMATION_PERIOD);
-  const isClockConfirmed = tabs.some((tab) => {
-    const timestamp = tab.archivedAt ?? tab.lastOpenedAt;
-    return timestamp >= jumpCutoff && timestamp <= confirmationCutoff;
-  });
-  if (!isClockConfirmed) return tabs;
-  return filterRecords(tabs, (tab) => tab.state === 'open' || tab.archivedAt >= purgeCutoff);
 }
 
 /**
@@ -96,7 +78,9 @@ export function archiveStaleTabs(records, now) {
   const count = summaries.reduce((total, entry) => total + entry.count, 0);
   const spaceIds = summaries.filter((entry) => entry.count > 0).map((entry) => entry.id);
   let tabs = count > 0 || hasFutureTabs ? checkedTabs : records.tabs;
-  if (hasExpiredTabs) tabs = purgeExpiredTabs(tabs, purgeCutoff, now);
+  if (hasExpiredTabs) {
+    tabs = filterRecords(tabs, (tab) => tab.state === 'open' || tab.archivedAt >= purgeCutoff);
+  }
   return { changes: { tabs }, count, spaceIds };
 }
 
