@@ -28,7 +28,10 @@ export default function ReaderScreen({ navigation, route }) {
   const [textSizePercentage, setTextSizePercentage] = useState(storedTextSize);
   const isOwnSpaceCurrent = space.id === spaceId;
 
-  useEffect(() => pagePool.reserveWebView(), [pagePool]);
+  useEffect(() => {
+    pagePool.setReaderOpen(true);
+    return () => pagePool.setReaderOpen(false);
+  }, [pagePool]);
 
   // The article must never load with the data store of another space.
   useEffect(() => {

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { BROWSER_LAYERS, RADII } from '../../constants/Tokens';
 import useBrowserLayout from '../../hooks/useBrowserLayout';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
@@ -35,7 +36,8 @@ function PageLayer({ session, previewDepth, isCovered }) {
   const theme = useThemeForColor(colorHex);
   const isPreview = previewDepth > 0;
   const isShown = useBrowserStore((state) => isPreview || selectShownTabId(state, spaceId) === id);
-  const isActive = useBrowserStore((state) => isShown && selectCurrentSpaceId(state) === spaceId);
+  const isVisible = useBrowserStore((state) => isShown && selectCurrentSpaceId(state) === spaceId);
+  const isActive = useStore(pagePool, (state) => isVisible && !state.isReaderOpen);
   const isBarCollapsed = useIsBarCollapsed(session);
   const isClosing = usePageStatus(session, (status) => status.isClosing);
   const fadeStyle = useSpaceFadeStyle(spaceId, isShown);

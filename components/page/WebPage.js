@@ -12,8 +12,11 @@ import SpaceWebView from './SpaceWebView';
 
 /** The web view of `session`, and the panel that replaces it after an error. */
 export default function WebPage({ session, isActive, onLeave }) {
+  const { attachWebView } = session;
   const { url: initialUrl, popupIdentifier } = session.initialLoad;
   const error = usePageStatus(session, (status) => status.error);
+  // A retry may need to show a sign-in prompt while the error is still displayed.
+  const isUnderError = usePageStatus(session, (status) => !!status.error && !status.isLoading);
   // A script can write into a child window that never commits.
   const isBlank = usePageStatus(
     session,
@@ -43,12 +46,12 @@ export default function WebPage({ session, isActive, onLeave }) {
         style={styles.page}
       >
         <SpaceWebView
-          ref={session.attachWebView}
+          ref={attachWebView}
           spaceId={session.spaceId}
           dataStoreId={session.dataStoreId}
           source={source}
           popupIdentifier={popupIdentifier}
-          isActive={isActive && error === null}
+          isActive={isActive && !isUnderError}
           desktopHosts={desktopHosts}
           injectedJavaScript={PAGE_SCRIPT}
           allowsBackForwardNavigationGestures

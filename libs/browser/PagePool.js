@@ -11,14 +11,14 @@ import { selectNeighborTabIds, selectVisibleTabId } from './PageSelectors';
  * Decides which web views are alive. It follows `browserStore`, so a web view exists only for an
  * open tab, with the data store that the tab's space has now.
  *
- * State: `tabSessions` (most recently used first) and `previewSessions` (topmost last).
+ * State: `tabSessions` (most recently used first), `previewSessions` (topmost last) and
+ * `isReaderOpen`.
  */
 export function createPagePool({ browserStore, hasRunningDownload, onSessionDisposed }) {
   const { actions } = browserStore.getState();
-  const pool = createStore(() => ({ tabSessions: [], previewSessions: [] }));
+  const pool = createStore(() => ({ tabSessions: [], previewSessions: [], isReaderOpen: false }));
   const initialLoads = new Map();
   let visibleTabId = null;
-  let reservedViewCount = 0;
 
   const getSessions = () => [...pool.getState().tabSessions, ...pool.getState().previewSessions];
   const findSession = (id) => getSessions().find((session) => session.id === id);
@@ -53,7 +53,8 @@ export function createPagePool({ browserStore, hasRunningDownload, onSessionDisp
       ...candidateIds.filter(hasRunningDownload),
       ...selectNeighborTabIds(browserStore.getState())
     ];
-    const capacity = MAX_LIVE_WEB_VIEW_COUNT - previewSessions.length - reservedViewCount;
+    const readerCount = pool.getState().isReaderOpen ? 1 : 0;
+    const capacity = MAX_LIVE_WEB_VIEW_COUNT - previewSessions.length - readerCount;
     const retainedIds = selectRetainedIds(candidateIds, priorityIds, capacity);
     const tabSessions = candidates.filter((session) => retainedIds.includes(session.id));
 
@@ -145,13 +146,10 @@ export function createPagePool({ browserStore, hasRunningDownload, onSessionDisp
       activateSessions(tabIds.filter((tabId) => tabId !== null));
     },
 
-    /** Makes room for a web view outside the pool. Returns a function that releases it. */
-    reserveWebView() {
-      reservedViewCount += 1;
+    /** Reader has a web view of its own, which counts toward the limit. */
+    setReaderOpen(isReaderOpen) {
+      pool.setState({ isReaderOpen });
       setSessions(pool.getState().tabSessions);
-      return () => {
-        reservedViewCount -= 1;
-      };
     },
 
     /** Starts over from the tab records, after the web views were unmounted by a crash. */
