@@ -108,7 +108,7 @@ describe('address entry', () => {
     });
     await typeAddress(app, 'plan');
     expect(screen.getByText('Plants')).toBeOnTheScreen();
-    expect(screen.queryByText(/^Plan(ning|ner)?$/)).toBeNull();
+    expect(screen.queryByText(/Planning|Planner|Switch to tab/)).toBeNull();
   });
 
   test('suggests no history in Private', async () => {
