@@ -42,32 +42,35 @@ export default function ArchiveScreen({ navigation }) {
     showToast({ message: t('archive.cleared') });
   }
 
-  function renderContent() {
-    if (isLocked) return <LockedPanel space={space} />;
-    if (tabs.length === 0) return <EmptyArchivePanel />;
-    return (
-      <DayGroupedList
-        pages={tabs}
-        timestampField="archivedAt"
-        handlers={handlers}
-        searchLabel={t('archive.search')}
-        testID="archive-list"
-      />
-    );
-  }
+  const header = (
+    <ScreenHeader
+      title={t('archive.title')}
+      subtitle={hasVisibleTabs ? t('archive.subtitle', { name }) : name}
+      onBack={() => navigation.goBack()}
+    >
+      {hasVisibleTabs && (
+        <Button label={t('common.clearAll')} variant="header" onPress={confirmClearArchive} />
+      )}
+    </ScreenHeader>
+  );
 
   return (
     <SpaceScreen space={space}>
-      <ScreenHeader
-        title={t('archive.title')}
-        subtitle={hasVisibleTabs ? t('archive.subtitle', { name }) : name}
-        onBack={() => navigation.goBack()}
-      >
-        {hasVisibleTabs && (
-          <Button label={t('common.clearAll')} variant="header" onPress={confirmClearArchive} />
-        )}
-      </ScreenHeader>
-      {renderContent()}
+      {hasVisibleTabs ? (
+        <DayGroupedList
+          header={header}
+          pages={tabs}
+          timestampField="archivedAt"
+          handlers={handlers}
+          searchLabel={t('archive.search')}
+          testID="archive-list"
+        />
+      ) : (
+        <>
+          {header}
+          {isLocked ? <LockedPanel space={space} /> : <EmptyArchivePanel />}
+        </>
+      )}
     </SpaceScreen>
   );
 }

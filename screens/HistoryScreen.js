@@ -23,36 +23,43 @@ export default function HistoryScreen({ navigation }) {
   const name = getSpaceName(space, t);
   const hasVisibleVisits = !isLocked && historyStatus === 'ready' && visits.length > 0;
 
-  function renderContent() {
-    if (isLocked) return <LockedPanel space={space} />;
-    if (!hasVisibleVisits) return <HistoryStatusPanel historyStatus={historyStatus} />;
-    return (
-      <DayGroupedList
-        pages={visits}
-        timestampField="visitedAt"
-        handlers={handlers}
-        searchLabel={t('history.search')}
-        testID="history-list"
-      />
-    );
-  }
+  const header = (
+    <ScreenHeader
+      title={t('history.title')}
+      subtitle={hasVisibleVisits ? t('history.subtitle', { name }) : name}
+      onBack={() => navigation.goBack()}
+    >
+      {hasVisibleVisits && (
+        <Button
+          label={t('common.clearAll')}
+          variant="header"
+          onPress={() => confirmClearHistory(space)}
+        />
+      )}
+    </ScreenHeader>
+  );
 
   return (
     <SpaceScreen space={space}>
-      <ScreenHeader
-        title={t('history.title')}
-        subtitle={hasVisibleVisits ? t('history.subtitle', { name }) : name}
-        onBack={() => navigation.goBack()}
-      >
-        {hasVisibleVisits && (
-          <Button
-            label={t('common.clearAll')}
-            variant="header"
-            onPress={() => confirmClearHistory(space)}
-          />
-        )}
-      </ScreenHeader>
-      {renderContent()}
+      {hasVisibleVisits ? (
+        <DayGroupedList
+          header={header}
+          pages={visits}
+          timestampField="visitedAt"
+          handlers={handlers}
+          searchLabel={t('history.search')}
+          testID="history-list"
+        />
+      ) : (
+        <>
+          {header}
+          {isLocked ? (
+            <LockedPanel space={space} />
+          ) : (
+            <HistoryStatusPanel historyStatus={historyStatus} />
+          )}
+        </>
+      )}
     </SpaceScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { RADII } from '../../constants/Tokens';
 import useContentInsets from '../../hooks/useContentInsets';
 import { useSpringConfig } from '../../hooks/useDeviceSettings';
 import useRowMetrics from '../../hooks/useRowMetrics';
@@ -21,7 +22,7 @@ const TRANSITION_DURATION_MS = 220;
  */
 export default function RowList({ rows, renderRow, initialRowKey, testID }) {
   const theme = useTheme();
-  const { horizontal } = useContentInsets();
+  const { horizontal, isLandscape } = useContentInsets();
   const { heightsByType } = useRowMetrics();
   const { reduceMotion } = useSpringConfig();
   const frameHeight = useSafeAreaFrame().height;
@@ -37,19 +38,28 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
   // The frame is taller than the list, so a nonzero estimate always scrolls. FlatList would leave
   // the rows above `initialScrollIndex` blank if it did not.
   const [targetIndex] = useState(() => rows.findIndex((row) => row.key === initialRowKey));
-  const [estimatedTopIndex] = useState(() => getTopRowIndex(offsets, targetIndex, frameHeight));
+  const [estimatedTopIndex, setEstimatedTopIndex] = useState(() =>
+    getTopRowIndex(offsets, targetIndex, frameHeight)
+  );
 
   function centerTargetRow({ nativeEvent: { layout } }) {
     if (hasLayoutRef.current) return;
     hasLayoutRef.current = true;
     if (targetIndex < 0 || offsets[targetIndex + 1] <= layout.height) return;
     const offset = (offsets[targetIndex] + offsets[targetIndex + 1] - layout.height) / 2;
-    requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset, animated: false }));
+    requestAnimationFrame(() => {
+      listRef.current?.scrollToOffset({ offset, animated: false });
+      // At index 0 FlatList keeps the first rows mounted, so a jump to the top is never blank.
+      setEstimatedTopIndex(0);
+    });
   }
+
+  // Portrait clips the cards with their own corner radius. In landscape the wide margins scroll too.
+  const margin = isLandscape ? 0 : horizontal;
 
   return (
     <SwipeGroupContext value={swipeGroup}>
-      <View style={styles.container}>
+      <View style={[styles.container, { marginHorizontal: margin }]}>
         <Animated.FlatList
           ref={listRef}
           testID={testID}
@@ -71,19 +81,34 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
           keyboardShouldPersistTaps="handled"
           onLayout={centerTargetRow}
           onScrollBeginDrag={() => swipeGroup.setSwipedRow(null)}
-          contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
+          contentContainerStyle={[styles.content, { paddingHorizontal: horizontal - margin }]}
         />
-        <LinearGradient
-          colors={[theme.transparentBackground, theme.background]}
-          style={styles.fade}
-        />
+        {!isLandscape && (
+          <LinearGradient
+            colors={[theme.transparentBackground, theme.background]}
+            style={styles.fade}
+          />
+        )}
       </View>
     </SwipeGroupContext>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: {
+    flex: 1,
+    marginTop: 4,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.group,
+    borderTopRightRadius: RADII.group
+  },
   content: { paddingBottom: FADE_HEIGHT },
-  fade: { ...StyleSheet.absoluteFill, top: 'auto', height: FADE_HEIGHT, pointerEvents: 'none' }
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none'
+  }
 });

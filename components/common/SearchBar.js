@@ -8,7 +8,7 @@ import KeyboardSpacer from './KeyboardSpacer';
 import TextField from './TextField';
 
 /** The search field at the bottom of a screen. With `onCancel` it has a Cancel button. */
-export default function SearchBar({ label, query, onChangeQuery, onCancel, autoFocus }) {
+export default function SearchBar({ label, query, onChangeQuery, onCancel, ...inputProps }) {
   const { t } = useTranslation();
   const { horizontal } = useContentInsets();
   return (
@@ -20,12 +20,12 @@ export default function SearchBar({ label, query, onChangeQuery, onCancel, autoF
           value={query}
           onChangeText={onChangeQuery}
           leading={<Icon name="search" size={18} color="secondaryText" />}
-          autoFocus={autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
           fieldStyle={styles.field}
           style={styles.fieldContainer}
+          {...inputProps}
         />
         {onCancel && (
           <Button

@@ -8,7 +8,8 @@ import PressableScale from './PressableScale';
 
 /**
  * A row of a `RowList` that swipes left to reveal a destructive button. The button and a full swipe
- * call `onRemove`. `children` must be opaque, and must offer the same as an accessibility action.
+ * call `onRemove`. `children(isSwiped)` renders the opaque content, which ignores presses while it
+ * is swiped and offers `onRemove` as an accessibility action.
  */
 export default function SwipeableRow({ rowId, label, iconName, onRemove, children }) {
   const theme = useTheme();
@@ -24,7 +25,7 @@ export default function SwipeableRow({ rowId, label, iconName, onRemove, childre
           </View>
         )}
         <Animated.View style={contentStyle}>
-          {children}
+          {children(isSwiped)}
           {isSwiped && (
             <Pressable accessible={false} onPress={resetRow} style={StyleSheet.absoluteFill} />
           )}

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useContentInsets from '../../hooks/useContentInsets';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useServices from '../../hooks/useServices';
 import { buildDayRows } from '../../libs/domain/DayRows';
@@ -7,13 +8,13 @@ import { filterPages } from '../../libs/domain/TextSearch';
 import { formatClockTime, formatDay } from '../../libs/format/Dates';
 import RowList from '../common/RowList';
 import SearchBar from '../common/SearchBar';
-import SectionLabel from '../common/SectionLabel';
 import NoResultsPanel from './NoResultsPanel';
 import PageRow from './PageRow';
+import RowLabel from './RowLabel';
 
 const DayLabel = memo(function DayLabel({ dayStart, now }) {
   const { t, i18n } = useTranslation();
-  return <SectionLabel>{formatDay(dayStart, now, i18n.language, t)}</SectionLabel>;
+  return <RowLabel>{formatDay(dayStart, now, i18n.language, t)}</RowLabel>;
 });
 
 const TimedPageRow = memo(function TimedPageRow({ timestamp, uses24HourClock, ...rowProps }) {
@@ -49,19 +50,29 @@ const DayRows = memo(function DayRows({ pages, query, timestampField, handlers, 
 });
 
 /**
- * `pages` grouped by the local day of their `timestampField`, above a search field. `pages` must be
- * newest first. `handlers` is described in `PageRow`.
+ * `pages` grouped by the local day of their `timestampField`, between `header` and a search field.
+ * `pages` must be newest first. `handlers` is described in `PageRow`. In landscape the keyboard
+ * hides `header`, to leave room for results.
  */
-export default function DayGroupedList({ searchLabel, ...listProps }) {
+export default function DayGroupedList({ header, searchLabel, ...listProps }) {
   const now = useCurrentTime();
+  const { isLandscape } = useContentInsets();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   // A new time zone moves the day boundaries, so the key groups the rows again.
   const timeZoneOffset = new Date(now).getTimezoneOffset();
   return (
     <>
+      {!(isLandscape && isSearchFocused) && header}
       <DayRows key={timeZoneOffset} query={deferredQuery} now={now} {...listProps} />
-      <SearchBar label={searchLabel} query={query} onChangeQuery={setQuery} />
+      <SearchBar
+        label={searchLabel}
+        query={query}
+        onChangeQuery={setQuery}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../constants/Tokens';
+import { SCREEN_MARGIN } from '../../constants/Tokens';
 import useRowMetrics from '../../hooks/useRowMetrics';
 import useTheme from '../../hooks/useTheme';
 import { getDisplayHost } from '../../libs/domain/WebUrl';
@@ -11,8 +11,6 @@ import IconButton from '../common/IconButton';
 import SwipeableRow from '../common/SwipeableRow';
 import PageRowText from './PageRowText';
 import { getAccessibilityActionProps } from './RowAccessibility';
-
-const CLOSE_BUTTON_MARGIN = 4;
 
 /**
  * An open tab, an archived tab or a visit in a `RowList`. `handlers` is a stable
@@ -31,6 +29,42 @@ function PageRow({ page, handlers, isFirst, isLast, isActive, isNested, ...textP
   const showPageActions = () => handlers.showPageActions(page);
   const { elapsedTime, warning, clockTime } = textProps;
 
+  const renderContent = (isSwiped) => (
+    <View style={[styles.row, { backgroundColor: isActive ? theme.fill : theme.surface }]}>
+      <Pressable
+        role="button"
+        aria-label={[page.title, host, elapsedTime, warning, clockTime].filter(Boolean).join(', ')}
+        aria-selected={isActive}
+        onPress={isSwiped ? undefined : () => handlers.openPage(page)}
+        onLongPress={showPageActions}
+        {...getAccessibilityActionProps([
+          { label: removeLabel, onPress: removePage },
+          { label: t('pageList.moreActions'), onPress: showPageActions }
+        ])}
+        style={({ pressed }) => [
+          styles.content,
+          { height: heightsByType.page },
+          isNested && styles.nestedContent,
+          isOpenTab && styles.contentBeforeButton,
+          pressed && { backgroundColor: theme.separator }
+        ]}
+      >
+        <Favicon spaceId={page.spaceId} url={page.url} />
+        <PageRowText title={title} host={host} isEmphasized={isActive} {...textProps} />
+      </Pressable>
+      {isOpenTab && !isSwiped && (
+        <IconButton
+          iconName="close"
+          iconSize={19}
+          color="secondaryText"
+          label={t('tabActions.closeNamed', { title })}
+          onPress={removePage}
+          style={styles.closeButton}
+        />
+      )}
+    </View>
+  );
+
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <SwipeableRow
@@ -39,41 +73,7 @@ function PageRow({ page, handlers, isFirst, isLast, isActive, isNested, ...textP
         iconName={isOpenTab ? 'close' : 'trash-outline'}
         onRemove={removePage}
       >
-        <View style={[styles.row, { backgroundColor: isActive ? theme.fill : theme.surface }]}>
-          <Pressable
-            role="button"
-            aria-label={[page.title, host, elapsedTime, warning, clockTime]
-              .filter(Boolean)
-              .join(', ')}
-            aria-selected={isActive}
-            onPress={() => handlers.openPage(page)}
-            onLongPress={showPageActions}
-            {...getAccessibilityActionProps([
-              { label: removeLabel, onPress: removePage },
-              { label: t('pageList.moreActions'), onPress: showPageActions }
-            ])}
-            style={({ pressed }) => [
-              styles.content,
-              { height: heightsByType.page },
-              isNested && styles.nestedContent,
-              isOpenTab && styles.contentBeforeButton,
-              pressed && { backgroundColor: theme.separator }
-            ]}
-          >
-            <Favicon spaceId={page.spaceId} url={page.url} />
-            <PageRowText title={title} host={host} isEmphasized={isActive} {...textProps} />
-          </Pressable>
-          {isOpenTab && (
-            <IconButton
-              iconName="close"
-              iconSize={19}
-              color="secondaryText"
-              label={t('tabActions.closeNamed', { title })}
-              onPress={removePage}
-              style={styles.closeButton}
-            />
-          )}
-        </View>
+        {renderContent}
       </SwipeableRow>
     </GroupedItem>
   );
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_MARGIN
   },
   nestedContent: { paddingLeft: 2 * SCREEN_MARGIN },
-  contentBeforeButton: { paddingRight: MIN_TOUCH_SIZE + CLOSE_BUTTON_MARGIN },
-  closeButton: { position: 'absolute', right: CLOSE_BUTTON_MARGIN }
+  contentBeforeButton: { paddingRight: 38 },
+  closeButton: { position: 'absolute', right: 2 }
 });

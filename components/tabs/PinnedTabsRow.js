@@ -9,7 +9,7 @@ import { getAccessibilityActionProps } from '../pageList/RowAccessibility';
 
 const MIN_COLUMN_WIDTH = 84;
 /** The visible part of the next tile when the row scrolls. */
-const OVERFLOW_COLUMN_FRACTION = 0.35;
+const OVERFLOW_COLUMN_FRACTION = 0.45;
 const SHADOW_SIZE = 10;
 
 const PinnedTile = memo(function PinnedTile({ tab, isActive, width, handlers }) {
@@ -35,7 +35,7 @@ const PinnedTile = memo(function PinnedTile({ tab, isActive, width, handlers }) 
 
 /** The pinned `tabs` as one virtualized row of tiles, which opens scrolled to the active tab. */
 function PinnedTabsRow({ tabs, activeTabId, handlers }) {
-  const { horizontal, width } = useContentInsets();
+  const { width } = useContentInsets();
   const columnCount = Math.floor(width / MIN_COLUMN_WIDTH);
   const isScrollable = tabs.length > columnCount;
   const columnWidth = width / (columnCount + (isScrollable ? OVERFLOW_COLUMN_FRACTION : 0));
@@ -67,8 +67,8 @@ function PinnedTabsRow({ tabs, activeTabId, handlers }) {
       alwaysBounceHorizontal={false}
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
-      style={[styles.list, { marginHorizontal: -horizontal }]}
-      contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
+      style={styles.list}
+      contentContainerStyle={styles.content}
     />
   );
 }

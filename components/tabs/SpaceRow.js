@@ -6,11 +6,11 @@ import useBrowserStore from '../../hooks/useBrowserStore';
 import useSpaceSwitch from '../../hooks/useSpaceSwitch';
 import useTheme from '../../hooks/useTheme';
 import { getSpaceName } from '../../libs/format/SpaceName';
+import { getTheme } from '../../libs/format/Theme';
 import { selectSpaceSequence } from '../../libs/store/Selectors';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import PressableScale from '../common/PressableScale';
-import ThemeProvider from '../common/ThemeProvider';
 import SpaceBadge from '../spaces/SpaceBadge';
 
 const PADDING = (BUTTON_HEIGHT - MIN_TOUCH_SIZE) / 2;
@@ -30,13 +30,9 @@ function SpaceButton({ space, isSelected, onPress }) {
 }
 
 function SpaceIcon({ space }) {
-  // Private's accent is nearly white, which a light surface would hide.
-  if (space.isPrivate) return <Icon name={space.iconName} size={20} color="secondaryText" />;
-  return (
-    <ThemeProvider colorHex={space.colorHex}>
-      <Icon name={space.iconName} size={20} />
-    </ThemeProvider>
-  );
+  const { isDark, secondaryText } = useTheme();
+  const color = space.isPrivate ? secondaryText : getTheme(space.colorHex, isDark).accent;
+  return <Icon name={space.iconName} size={20} style={{ color }} />;
 }
 
 /**

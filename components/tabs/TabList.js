@@ -10,6 +10,7 @@ import MessagePanel from '../common/MessagePanel';
 import RowList from '../common/RowList';
 import ArchiveLink from './ArchiveLink';
 import EmptyFolderRow from './EmptyFolderRow';
+import FolderContentRow from './FolderContentRow';
 import FolderRow from './FolderRow';
 import PinnedTabsRow from './PinnedTabsRow';
 import TabRow from './TabRow';
@@ -43,7 +44,7 @@ export default function TabList({ space, onTabOpened, onShowArchive }) {
 
   const archiveLink = <ArchiveLink spaceId={space.id} onPress={onShowArchive} />;
 
-  function renderRow({ type, key, page, pinnedTabs, ...rowProps }) {
+  function renderRowContent({ type, key, page, pinnedTabs, ...rowProps }) {
     switch (type) {
       case 'label':
         return <TabSectionLabel {...rowProps} />;
@@ -68,6 +69,11 @@ export default function TabList({ space, onTabOpened, onShowArchive }) {
           />
         );
     }
+  }
+
+  function renderRow(row) {
+    const content = renderRowContent(row);
+    return row.isNested ? <FolderContentRow>{content}</FolderContentRow> : content;
   }
 
   if (rows.length > 0) {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import SectionLabel from '../common/SectionLabel';
+import RowLabel from '../pageList/RowLabel';
 
 /** The heading for a `sectionName` of libs/domain/TabRows. */
 function TabSectionLabel({ sectionName }) {
@@ -11,7 +11,7 @@ function TabSectionLabel({ sectionName }) {
     openTabs: t('tabSwitcher.openTabs'),
     archive: t('archive.title')
   };
-  return <SectionLabel>{titles[sectionName]}</SectionLabel>;
+  return <RowLabel>{titles[sectionName]}</RowLabel>;
 }
 
 export default memo(TabSectionLabel);

@@ -31,7 +31,7 @@ export default function TabSwitcherHeader({ space, isLocked, isSearching, onSear
     <View
       style={[
         styles.header,
-        { paddingTop: isLandscape ? top : top + 8, paddingHorizontal: horizontal }
+        { paddingTop: isLandscape ? top : top + 4, paddingHorizontal: horizontal }
       ]}
     >
       <SpaceBadge space={space} size={MIN_TOUCH_SIZE} />

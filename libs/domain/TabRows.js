@@ -32,8 +32,9 @@ function buildFolderRows(folder, folderTabs, isExpanded) {
     isExpanded
   };
   if (!isExpanded) return [folderRow];
-  if (folderTabs.length === 0) return [folderRow, { type: 'hint', key: `hint:${folder.id}` }];
-  return [folderRow, ...folderTabs.map((tab) => ({ ...buildPageRow(tab), isNested: true }))];
+  const hintRow = { type: 'hint', key: `hint:${folder.id}` };
+  const contentRows = folderTabs.length > 0 ? folderTabs.map(buildPageRow) : [hintRow];
+  return [folderRow, ...contentRows.map((row) => ({ ...row, isNested: true }))];
 }
 
 /**
