@@ -1,6 +1,9 @@
 const BINDING_NAME = 'sendToPreviewEngine';
 
-/** Runs in every frame before the page's scripts. The engine treats what it sends as untrusted. */
+/**
+ * Runs in every frame before the page's scripts. The engine treats what it sends as untrusted.
+ * Inter, where it is installed, stands for the iPhone's system font.
+ */
 const BRIDGE_SCRIPT = `(() => {
   const sendEvent = (event) => window.${BINDING_NAME}?.(JSON.stringify(event));
   window.ReactNativeWebView = {
@@ -13,6 +16,9 @@ const BRIDGE_SCRIPT = `(() => {
     sendEvent({ type: 'appLink', url, isTopFrame: window === top });
   });
   addEventListener('contextmenu', (event) => event.preventDefault());
+  for (const [weight, name] of [[400, 'Regular'], [600, 'SemiBold'], [700, 'Bold']]) {
+    document.fonts.add(new FontFace('-apple-system', 'local("Inter-' + name + '")', { weight }));
+  }
   if (window !== top) return;
   addEventListener('scroll', () => {
     const { scrollHeight } = document.scrollingElement;

@@ -290,3 +290,23 @@
   display: grid;
   gap: 10px;
 }
+
+.device-controls {
+  padding: 18px;
+  border-radius: 20px;
+  background: var(--panel);
+}
+.device-controls label {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+}
+.device-controls button,
+.device-controls [type='url'] {
+  padding: 10px 14px;
+  border: 1px solid var(--line);
+  border-radius: 10px;
+  background: var(--control);
+  color: inherit;
+  font: inherit;
+}
