@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import PageHeader from '../components/browser/PageHeader';
+import FolderListSheet from '../components/favorites/FolderListSheet';
 import { findRecord } from '../libs/domain/Records';
+import { selectFolders } from '../libs/store/Selectors';
 import { useBrowserStoreApi } from './useBrowserStore';
 import useExclusiveTask from './useExclusiveTask';
 import useFolderActions from './useFolderActions';
@@ -19,10 +21,10 @@ export default function useFavoriteActions(onPageOpened) {
   const { t } = useTranslation();
   const store = useBrowserStoreApi();
   const { actions } = store.getState();
-  const { promptText, showActions } = useSheets();
+  const { promptText, showActions, showSheet } = useSheets();
   const { showToast } = useToast();
   const showUndoToast = useUndoToast();
-  const { chooseFolder } = useFolderActions();
+  const { promptNewFolder } = useFolderActions();
   const { openInCurrentTab, openInNewTab } = usePageOpener();
   const { getReorderActions } = useReorderActions(actions.reorderFavorites);
   const runExclusively = useExclusiveTask();
@@ -42,12 +44,20 @@ export default function useFavoriteActions(onPageOpened) {
     });
   }
 
-  async function moveToFolder({ id, spaceId, folderId: selectedFolderId }) {
-    const folderId = await chooseFolder({ spaceId, selectedFolderId });
-    if (folderId === undefined || folderId === selectedFolderId) return;
+  function moveToFolder({ id, folderId: previousFolderId }, folderId) {
+    if (folderId === undefined || folderId === previousFolderId) return;
     const { error } = actions.moveFavoriteToFolder(id, folderId);
     const name = findRecord(store.getState().folders, folderId)?.name ?? t('favorites.title');
     showToast({ message: error ? t(`refusal.${error}`) : t('favorites.movedToFolder', { name }) });
+  }
+
+  function showFolders(favorite) {
+    showSheet(FolderListSheet, {
+      folders: selectFolders(store.getState(), favorite.spaceId),
+      selectedFolderId: favorite.folderId,
+      onChoose: (folderId) => moveToFolder(favorite, folderId),
+      onNewFolder: async () => moveToFolder(favorite, await promptNewFolder(favorite.spaceId))
+    });
   }
 
   return function getFavoriteHandlers(favorite, siblings = [favorite]) {
@@ -68,10 +78,10 @@ export default function useFavoriteActions(onPageOpened) {
         onPress: () => promptRename(favorite)
       },
       {
-        label: t('favorites.moveToFolder'),
+        label: t('folderActions.move'),
         iconName: 'folder-outline',
         hasDisclosure: true,
-        onPress: () => moveToFolder(favorite)
+        onPress: () => showFolders(favorite)
       }
     ];
     const reorderMenuAction = reorderActions.length > 0 && {

@@ -42,7 +42,7 @@ export default function FirstRunScreen() {
 
   return (
     <SpaceScreen space={draft.fields} gradientHeight={isLandscape ? 130 : 380}>
-      <View style={[styles.form, { paddingTop: top }]}>
+      <View style={[styles.form, { paddingTop: isLandscape ? 0 : top }]}>
         <SpaceForm draft={draft} header={introduction} />
       </View>
       <ScreenFooter>

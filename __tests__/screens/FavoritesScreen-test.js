@@ -72,7 +72,7 @@ describe('the start panel', () => {
 
   test('invites the first favorite when there is none', async () => {
     await renderStartPanel(EMPTY);
-    expect(screen.getByText(/sites you use most/)).toBeOnTheScreen();
+    expect(screen.getByText(/top sites one tap away/)).toBeOnTheScreen();
     await pressButtons('Add a favorite');
     typeText('Address', 'example.com');
     await pressButtons('Add');
@@ -123,7 +123,7 @@ describe('the grid', () => {
     await openFavorites();
     typeText('Search favorites', 'zebra');
     await waitUntilIdle();
-    expect(screen.getByText('No matches')).toBeOnTheScreen();
+    expect(screen.getByText('No results')).toBeOnTheScreen();
   });
 
   test('mounts a bounded number of 5,000 favorites', async () => {
@@ -210,6 +210,27 @@ describe('editing', () => {
     await pressButtons('Move to folder', 'Trip');
     expect(getButton('Trip, folder with 2 favorites')).toBeOnTheScreen();
     expect(queryButton('Mail')).toBeNull();
+  });
+
+  test('moves a favorite into a new folder', async () => {
+    await openFavorites();
+    await longPressButton('Mail');
+    await pressButtons('Move to folder', 'New folder');
+    typeText('Folder name', 'Daily');
+    await pressButtons('Create');
+    expect(getButton('Daily, folder with 1 favorite')).toBeOnTheScreen();
+  });
+
+  test('offers 25 of 1,000 folders and finds the others by name', async () => {
+    const folders = Array.from({ length: 1000 }, (_, index) =>
+      buildFolder({ name: `Topic ${index}` })
+    );
+    await renderStartPanel({ folders, favorites: [MAIL] });
+    await performAccessibilityAction('Mail', 'Move to folder');
+    expect(screen.getAllByText(/^Topic \d/)).toHaveLength(25);
+    typeText('Search folders', '999');
+    await pressButtons('Topic 999');
+    expect(screen.getByText('Moved to Topic 999')).toBeOnTheScreen();
   });
 
   test('moves a favorite out of its folder', async () => {

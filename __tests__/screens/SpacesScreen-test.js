@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildSpace, buildTab } from '../../dev/SampleRecords';
 import renderApp from '../support/renderApp';
 import {
@@ -9,7 +9,8 @@ import {
   getButton,
   longPressButton,
   performAccessibilityAction,
-  pressButtons
+  pressButtons,
+  waitUntilIdle
 } from '../support/managementActions';
 
 async function openSpaces(records) {
@@ -76,4 +77,12 @@ test('opens the editor of a locked space after authentication', async () => {
   await pressButtons(/^Work/);
   expect(app.getCalls('authentication.authenticate')).toEqual([['Unlock Work']]);
   expect(screen.getByLabelText('Space name')).toHaveDisplayValue('Work');
+});
+
+test('stores the order in which a dragged space is dropped', async () => {
+  const app = await openSpaces();
+  const [grid] = screen.UNSAFE_getAllByProps({ customHandle: true });
+  act(() => grid.props.onDragEnd({ fromIndex: 0, toIndex: 2 }));
+  await waitUntilIdle();
+  expect(await readSpaceNames(app)).toEqual(['Work', 'Garden', 'Personal']);
 });

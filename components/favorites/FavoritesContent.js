@@ -1,5 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import useAddFavorite from '../../hooks/useAddFavorite';
 import useBookmarkTransfer from '../../hooks/useBookmarkTransfer';
 import useFavoriteActions from '../../hooks/useFavoriteActions';
@@ -9,8 +10,8 @@ import useSheets from '../../hooks/useSheets';
 import { filterPages } from '../../libs/domain/TextSearch';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
-import MessagePanel from '../common/MessagePanel';
 import ScreenHeader from '../common/ScreenHeader';
+import NoResultsPanel from '../pageList/NoResultsPanel';
 import EmptyFavoritesPanel from './EmptyFavoritesPanel';
 import FavoritesEditor from './FavoritesEditor';
 import FavoritesFooter from './FavoritesFooter';
@@ -59,7 +60,7 @@ export default function FavoritesContent({ space, folder, onBack, onOpenFolder, 
       message: space.name,
       actions: [
         {
-          label: t('favorites.newFolder'),
+          label: t('folderActions.newFolder'),
           iconName: 'folder-outline',
           onPress: () => promptNewFolder(space.id)
         },
@@ -105,21 +106,29 @@ export default function FavoritesContent({ space, folder, onBack, onOpenFolder, 
         />
       );
     }
-    if (isEditing) return <FavoritesEditor {...gridProps} initialTileIndex={editedTileIndex} />;
     return (
-      <>
-        {matches?.length === 0 ? (
-          <MessagePanel
-            iconName="search"
-            title={t('favorites.noResultsTitle')}
-            message={t('favorites.noResultsMessage')}
-          />
-        ) : (
-          <FavoritesList {...gridProps} onScrollToTile={rememberFirstTile} />
+      <View style={styles.body}>
+        {/* Stays mounted while editing, so that it keeps its scroll offset. */}
+        <View aria-hidden={isEditing} style={[styles.body, isEditing && styles.hidden]}>
+          {matches?.length === 0 ? (
+            <NoResultsPanel />
+          ) : (
+            <FavoritesList key={searchText} {...gridProps} onScrollToTile={rememberFirstTile} />
+          )}
+          <FavoritesFooter query={query} onChangeQuery={setQuery} onAdd={promptNewFavorite} />
+        </View>
+        {isEditing && (
+          <View style={StyleSheet.absoluteFill}>
+            <FavoritesEditor {...gridProps} initialTileIndex={editedTileIndex} />
+          </View>
         )}
-        <FavoritesFooter query={query} onChangeQuery={setQuery} onAdd={promptNewFavorite} />
-      </>
+      </View>
     );
+  }
+
+  function toggleEditing() {
+    Keyboard.dismiss();
+    setEditedTileIndex(isEditing ? null : firstTileIndexRef.current);
   }
 
   const summary = `${space.name} · ${t('favorites.count', { count: nestedFavorites.length })}`;
@@ -134,7 +143,7 @@ export default function FavoritesContent({ space, folder, onBack, onOpenFolder, 
           <Button
             label={isEditing ? t('common.done') : t('favorites.edit')}
             variant="header"
-            onPress={() => setEditedTileIndex(isEditing ? null : firstTileIndexRef.current)}
+            onPress={toggleEditing}
           />
         )}
         <IconButton
@@ -148,3 +157,8 @@ export default function FavoritesContent({ space, folder, onBack, onOpenFolder, 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' }
+});
