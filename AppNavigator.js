@@ -7,10 +7,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from './constants/Routes';
+import useNotices from './hooks/app/useNotices';
+import useRelockReset from './hooks/app/useRelockReset';
 import useBrowserStore from './hooks/useBrowserStore';
 import useDeviceSettings from './hooks/useDeviceSettings';
-import useNotices from './hooks/useNotices';
-import useRelockReset from './hooks/useRelockReset';
 import useTheme from './hooks/useTheme';
 import ArchiveScreen from './screens/ArchiveScreen';
 import BrowserScreen from './screens/BrowserScreen';

@@ -3,14 +3,15 @@ import { createContext, useContext } from 'react';
 export const SheetsContext = createContext(null);
 
 /**
- * Returns the functions that present sheets. A new sheet replaces the open one.
+ * Returns the functions that present sheets. A new sheet replaces the open one, and any of them
+ * takes a `colorHex` to use in place of the current space's.
  *
  * - `showSheet(Content, props)` renders `<Content {...props} />`, which returns a `<Sheet>`. The
  *   promise resolves with the value passed to `closeSheet`, or undefined on dismissal.
  * - `showActions({ title, message, header, actions })`: see `ActionSheet`.
- * - `showChoice({ title, message, iconName, choices, cancelLabel })`: see `ChoiceSheet`.
- * - `confirmAction({ title, message, iconName, confirmLabel, isDestructive })` resolves with true
- *   if the user confirms.
+ * - `showChoice({ title, message, iconName, choices })`: see `ChoiceSheet`.
+ * - `confirmAction({ title, message, iconName, confirmLabel, cancelLabel, isDestructive })`
+ *   resolves with true if the user confirms.
  * - `promptText({ title, label, initialText, submitLabel, onSubmit })`: see `PromptSheet`.
  * - `dismissSheets()`
  */

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import useTabLimit from './useTabLimit';
+import useTabLimit from './tabs/useTabLimit';
 import useToast from './useToast';
 
 /**

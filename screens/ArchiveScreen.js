@@ -6,7 +6,7 @@ import LockedPanel from '../components/spaces/LockedPanel';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import EmptyArchivePanel from '../components/tabs/EmptyArchivePanel';
 import { ROUTES } from '../constants/Routes';
-import useArchivedTabHandlers from '../hooks/useArchivedTabHandlers';
+import useArchivedTabHandlers from '../hooks/tabs/useArchivedTabHandlers';
 import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
 import useSheets from '../hooks/useSheets';
 import useToast from '../hooks/useToast';

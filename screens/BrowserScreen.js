@@ -9,14 +9,14 @@ import BrowserMenu from '../components/menu/BrowserMenu';
 import PageLayers from '../components/page/PageLayers';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import { ROUTES } from '../constants/Routes';
-import useBrowserLayout from '../hooks/useBrowserLayout';
+import useIncomingLinks from '../hooks/app/useIncomingLinks';
+import useBrowserLayout from '../hooks/browser/useBrowserLayout';
+import useSpaceSwipe, { SwipePositionContext } from '../hooks/browser/useSpaceSwipe';
+import useSpacePicker from '../hooks/spaces/useSpacePicker';
+import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
 import useBrowserStore from '../hooks/useBrowserStore';
-import useIncomingLinks from '../hooks/useIncomingLinks';
 import useRuntime from '../hooks/useRuntime';
 import useSheets from '../hooks/useSheets';
-import useSpacePicker from '../hooks/useSpacePicker';
-import useSpaceSwipe, { SwipePositionContext } from '../hooks/useSpaceSwipe';
-import useSpaceUnlock from '../hooks/useSpaceUnlock';
 import useToast from '../hooks/useToast';
 import {
   selectCurrentSpace,

@@ -7,9 +7,9 @@ import SpaceBadge from '../components/spaces/SpaceBadge';
 import SpaceForm from '../components/spaces/SpaceForm';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import { SPACE_COLORS, SPACE_ICON_NAMES } from '../constants/SpacePresets';
+import useSpaceDraft from '../hooks/spaces/useSpaceDraft';
 import { useBrowserStoreApi } from '../hooks/useBrowserStore';
 import useContentInsets from '../hooks/useContentInsets';
-import useSpaceDraft from '../hooks/useSpaceDraft';
 
 /** Creates the first space. The navigator replaces this screen as soon as a space exists. */
 export default function FirstRunScreen() {

@@ -6,9 +6,9 @@ import DayGroupedList from '../components/pageList/DayGroupedList';
 import LockedPanel from '../components/spaces/LockedPanel';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import { ROUTES } from '../constants/Routes';
+import useClearHistory from '../hooks/history/useClearHistory';
+import useVisitHandlers from '../hooks/history/useVisitHandlers';
 import useBrowserStore from '../hooks/useBrowserStore';
-import useClearHistory from '../hooks/useClearHistory';
-import useVisitHandlers from '../hooks/useVisitHandlers';
 import { getSpaceName } from '../libs/format/SpaceName';
 import { selectCurrentSpace, selectHistory, selectIsSpaceLocked } from '../libs/store/Selectors';
 

@@ -10,12 +10,12 @@ import ArchiveIntervalOptions from '../components/settings/ArchiveIntervalOption
 import SearchEngineRow from '../components/settings/SearchEngineRow';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import { ROUTES } from '../constants/Routes';
+import useClearHistory from '../hooks/history/useClearHistory';
+import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
+import useVisibleSiteRules from '../hooks/spaces/useVisibleSiteRules';
 import useBrowserStore from '../hooks/useBrowserStore';
-import useClearHistory from '../hooks/useClearHistory';
 import useContentInsets from '../hooks/useContentInsets';
 import useServices from '../hooks/useServices';
-import useSpaceUnlock from '../hooks/useSpaceUnlock';
-import useVisibleSiteRules from '../hooks/useVisibleSiteRules';
 import { selectCurrentSpace } from '../libs/store/Selectors';
 
 export default function SettingsScreen({ navigation }) {

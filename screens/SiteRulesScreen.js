@@ -9,10 +9,10 @@ import SectionLabel from '../components/common/SectionLabel';
 import SiteRuleRow from '../components/settings/SiteRuleRow';
 import SpaceBadge from '../components/spaces/SpaceBadge';
 import SpaceScreen from '../components/spaces/SpaceScreen';
+import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
+import useVisibleSiteRules from '../hooks/spaces/useVisibleSiteRules';
 import useBrowserStore from '../hooks/useBrowserStore';
 import useContentInsets from '../hooks/useContentInsets';
-import useSpaceUnlock from '../hooks/useSpaceUnlock';
-import useVisibleSiteRules from '../hooks/useVisibleSiteRules';
 import { selectCurrentSpace } from '../libs/store/Selectors';
 
 /** Lists every locked space, so that the list does not reveal which of them have rules. */

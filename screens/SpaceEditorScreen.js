@@ -12,10 +12,10 @@ import SpaceScreen from '../components/spaces/SpaceScreen';
 import TextureOptions from '../components/spaces/TextureOptions';
 import { ROUTES } from '../constants/Routes';
 import { SPACE_ICON_NAMES, SPACE_TEXTURES } from '../constants/SpacePresets';
+import useSpaceDraft from '../hooks/spaces/useSpaceDraft';
 import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
 import useContentInsets from '../hooks/useContentInsets';
-import useSpaceConfirmation from '../hooks/useSpaceConfirmation';
-import useSpaceDraft from '../hooks/useSpaceDraft';
+import useSheets from '../hooks/useSheets';
 import useToast from '../hooks/useToast';
 import { getUnusedColor } from '../libs/domain/Spaces';
 import { selectIsSpaceLocked, selectSpace } from '../libs/store/Selectors';
@@ -40,11 +40,13 @@ export default function SpaceEditorScreen({ navigation, route }) {
   const space = useBrowserStore((state) => selectSpace(state, spaceId));
   const isLocked = useBrowserStore((state) => selectIsSpaceLocked(state, spaceId));
   const draft = useSpaceDraft(space ?? buildDefaultFields(spaces));
-  const confirmDestruction = useSpaceConfirmation(draft.fields.colorHex);
+  const { confirmAction } = useSheets();
   const isFinishedRef = useRef(false);
 
   function confirmDiscard() {
-    return confirmDestruction({
+    return confirmAction({
+      colorHex: draft.fields.colorHex,
+      isDestructive: true,
       iconName: 'create',
       title: t('spaceEditor.discardTitle'),
       message: t('spaceEditor.discardMessage'),

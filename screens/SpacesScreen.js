@@ -10,12 +10,12 @@ import ReorderableSpaceRow from '../components/spaces/ReorderableSpaceRow';
 import SpaceScreen from '../components/spaces/SpaceScreen';
 import { ROUTES } from '../constants/Routes';
 import { PRIVATE_ICON_NAME } from '../constants/SpacePresets';
+import useReorderActions from '../hooks/lists/useReorderActions';
+import { useNewSpaceRequest } from '../hooks/spaces/useSpacePicker';
+import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
 import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
 import useExclusiveTask from '../hooks/useExclusiveTask';
-import useReorderActions from '../hooks/useReorderActions';
 import useServices from '../hooks/useServices';
-import { useNewSpaceRequest } from '../hooks/useSpacePicker';
-import useSpaceUnlock from '../hooks/useSpaceUnlock';
 import { selectCurrentSpace } from '../libs/store/Selectors';
 
 export default function SpacesScreen({ navigation }) {

@@ -6,10 +6,10 @@ import TabSearch from '../components/tabs/TabSearch';
 import TabSwitcherFooter from '../components/tabs/TabSwitcherFooter';
 import TabSwitcherHeader from '../components/tabs/TabSwitcherHeader';
 import { ROUTES } from '../constants/Routes';
+import usePageOpener from '../hooks/browser/usePageOpener';
+import useSpacePicker from '../hooks/spaces/useSpacePicker';
+import useTabSwitcherMenu from '../hooks/tabs/useTabSwitcherMenu';
 import useBrowserStore from '../hooks/useBrowserStore';
-import usePageOpener from '../hooks/usePageOpener';
-import useSpacePicker from '../hooks/useSpacePicker';
-import useTabSwitcherMenu from '../hooks/useTabSwitcherMenu';
 import { selectCurrentSpace, selectIsSpaceLocked } from '../libs/store/Selectors';
 
 export default function TabSwitcherScreen({ navigation }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { BROWSER_LAYERS, RADII } from '../../constants/Tokens';
-import useAddressSubmit from '../../hooks/useAddressSubmit';
+import useAddressSubmit from '../../hooks/browser/useAddressSubmit';
 import useContentInsets from '../../hooks/useContentInsets';
 import useRuntime from '../../hooks/useRuntime';
 import useSpringValue from '../../hooks/useSpringValue';
@@ -11,7 +11,7 @@ import useTheme from '../../hooks/useTheme';
 import { toStoredUrl } from '../../libs/domain/WebUrl';
 import StartContent from '../browser/StartContent';
 import Backdrop from '../common/Backdrop';
-import Button from '../common/Button';
+import CancelButton from '../common/CancelButton';
 import KeyboardSpacer from '../common/KeyboardSpacer';
 import TextField from '../common/TextField';
 import SpaceBadge from '../spaces/SpaceBadge';
@@ -79,12 +79,7 @@ export default function AddressEntry({ space, onEditFavorites, onClose }) {
           fieldStyle={[styles.field, { borderColor: theme.accent }]}
           style={styles.fieldContainer}
         />
-        <Button
-          label={t('common.cancel')}
-          variant="plain"
-          onPress={onClose}
-          style={styles.cancel}
-        />
+        <CancelButton onPress={onClose} />
       </View>
       <KeyboardSpacer />
     </Animated.View>
@@ -94,8 +89,7 @@ export default function AddressEntry({ space, onEditFavorites, onClose }) {
 const styles = StyleSheet.create({
   entry: { ...StyleSheet.absoluteFill, zIndex: BROWSER_LAYERS.addressEntry },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 8 },
-  fieldRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 10 },
+  fieldRow: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 10 },
   fieldContainer: { flex: 1 },
-  field: { borderRadius: RADII.capsule, paddingLeft: 7 },
-  cancel: { paddingLeft: 12, paddingRight: 2 }
+  field: { borderRadius: RADII.capsule, paddingLeft: 7 }
 });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACE_COLORS } from '../../constants/SpacePresets';
-import useAppLifecycle from '../../hooks/useAppLifecycle';
+import useAppLifecycle from '../../hooks/app/useAppLifecycle';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
 import useRuntime from '../../hooks/useRuntime';
 import useServices from '../../hooks/useServices';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_HEIGHT, RADII, SHADOWS } from '../../constants/Tokens';
-import useAddressLabel from '../../hooks/useAddressLabel';
-import usePageStatus from '../../hooks/usePageStatus';
+import useAddressLabel from '../../hooks/browser/useAddressLabel';
+import usePageStatus from '../../hooks/browser/usePageStatus';
 import useTheme from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';

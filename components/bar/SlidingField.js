@@ -2,9 +2,9 @@ import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADII } from '../../constants/Tokens';
-import useBrowserLayout from '../../hooks/useBrowserLayout';
+import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
+import { SwipePositionContext } from '../../hooks/browser/useSpaceSwipe';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import { SwipePositionContext } from '../../hooks/useSpaceSwipe';
 import useTheme from '../../hooks/useTheme';
 import { selectSpaceIndex } from '../../libs/browser/PageSelectors';
 

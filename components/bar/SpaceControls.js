@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import useBrowserLayout from '../../hooks/useBrowserLayout';
-import usePageStatus, { useShownSession } from '../../hooks/usePageStatus';
-import { useSpaceFadeStyle } from '../../hooks/useSpaceSwipe';
+import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
+import usePageStatus, { useShownSession } from '../../hooks/browser/usePageStatus';
+import { useSpaceFadeStyle } from '../../hooks/browser/useSpaceSwipe';
 import useTheme from '../../hooks/useTheme';
 import { isErrorOverPage } from '../../libs/browser/PageStatus';
 import IconButton from '../common/IconButton';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/Tokens';
+import useSpaceSwitch from '../../hooks/spaces/useSpaceSwitch';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import useSpaceSwitch from '../../hooks/useSpaceSwitch';
 import useTheme from '../../hooks/useTheme';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import { getSpaceName } from '../../libs/format/SpaceName';
 import { selectSpaceSequence } from '../../libs/store/Selectors';
 import AppText from '../common/AppText';
@@ -22,18 +23,17 @@ export default function SpaceIndicator({ space, onPress }) {
 
   const centeredStart = index - Math.floor(MAX_DOT_COUNT / 2);
   const dotStart = Math.max(0, Math.min(centeredStart, sequence.length - MAX_DOT_COUNT));
-  const neighborActions = [
-    { name: 'previousSpace', label: t('bar.previousSpace'), target: sequence[index - 1] },
-    { name: 'nextSpace', label: t('bar.nextSpace'), target: sequence[index + 1] }
-  ].filter((action) => action.target);
+  const buildSwitchAction = (label, target) =>
+    target && { label, onPress: () => switchToSpace(target.id) };
+  const switchActions = [
+    buildSwitchAction(t('bar.previousSpace'), sequence[index - 1]),
+    buildSwitchAction(t('bar.nextSpace'), sequence[index + 1])
+  ].filter(Boolean);
 
   return (
     <PressableScale
       label={t('bar.space', { name })}
-      accessibilityActions={neighborActions.map(({ target, ...action }) => action)}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        switchToSpace(neighborActions.find((action) => action.name === actionName).target.id)
-      }
+      {...getAccessibilityActionProps(switchActions)}
       onPress={onPress}
       style={styles.indicator}
     >

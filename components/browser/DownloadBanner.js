@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BROWSER_LAYERS, RADII, SHADOWS } from '../../constants/Tokens';
-import useBrowserLayout from '../../hooks/useBrowserLayout';
+import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
 import useContentInsets from '../../hooks/useContentInsets';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import useRuntime from '../../hooks/useRuntime';

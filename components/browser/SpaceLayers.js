@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import useBrowserLayout from '../../hooks/useBrowserLayout';
+import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
+import { useSpaceFadeStyle } from '../../hooks/browser/useSpaceSwipe';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import { useSpaceFadeStyle } from '../../hooks/useSpaceSwipe';
 import { selectIsSpaceLocked } from '../../libs/store/Selectors';
 import Backdrop from '../common/Backdrop';
 import ThemeProvider from '../common/ThemeProvider';

@@ -1,19 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/Tokens';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
+import { SwipeGroupContext, createSwipeGroup } from '../../hooks/lists/useRowSwipe';
 import useContentInsets from '../../hooks/useContentInsets';
 import { useSpringConfig } from '../../hooks/useDeviceSettings';
-import useRowMetrics from '../../hooks/useRowMetrics';
-import { SwipeGroupContext, createSwipeGroup } from '../../hooks/useRowSwipe';
-import useTheme from '../../hooks/useTheme';
 import { getRowOffsets, getTopRowIndex } from '../../libs/domain/RowLayout';
 
 /** The mounted rows span this many viewports. */
 const WINDOW_SIZE = 5;
-const FADE_HEIGHT = 16;
 const TRANSITION_DURATION_MS = 220;
 
 /**
@@ -21,7 +18,6 @@ const TRANSITION_DURATION_MS = 220;
  * for. It opens scrolled to the row with `initialRowKey`, and rows spring to a new position.
  */
 export default function RowList({ rows, renderRow, initialRowKey, testID }) {
-  const theme = useTheme();
   const { horizontal, isLandscape } = useContentInsets();
   const { heightsByType } = useRowMetrics();
   const { reduceMotion } = useSpringConfig();
@@ -83,12 +79,6 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
           onScrollBeginDrag={() => swipeGroup.setSwipedRow(null)}
           contentContainerStyle={[styles.content, { paddingHorizontal: horizontal - margin }]}
         />
-        {!isLandscape && (
-          <LinearGradient
-            colors={[theme.transparentBackground, theme.background]}
-            style={styles.fade}
-          />
-        )}
       </View>
     </SwipeGroupContext>
   );
@@ -102,13 +92,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.group,
     borderTopRightRadius: RADII.group
   },
-  content: { paddingBottom: FADE_HEIGHT },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: FADE_HEIGHT,
-    pointerEvents: 'none'
-  }
+  content: { paddingBottom: 16 }
 });

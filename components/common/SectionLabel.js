@@ -2,11 +2,15 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 
 /** The heading above a group. Labels scroll over the gradient, so they use its text color. */
-export default function SectionLabel({ style, children }) {
+export default function SectionLabel({ style, ...textProps }) {
   return (
-    <AppText role="heading" variant="label" color="gradientText" style={[styles.label, style]}>
-      {children}
-    </AppText>
+    <AppText
+      role="heading"
+      variant="label"
+      color="gradientText"
+      style={[styles.label, style]}
+      {...textProps}
+    />
   );
 }
 

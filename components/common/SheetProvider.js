@@ -2,9 +2,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PresentedSheetContext, SheetsContext } from '../../hooks/useSheets';
+import useToast from '../../hooks/useToast';
 import ActionSheet from './ActionSheet';
 import ChoiceSheet from './ChoiceSheet';
 import PromptSheet from './PromptSheet';
+import ThemeProvider from './ThemeProvider';
 
 function createPresenter(setSheets) {
   let nextSheetId = 0;
@@ -38,20 +40,32 @@ function createPresenter(setSheets) {
   return { showSheet, dismissSheets };
 }
 
+/** A sheet has the current space's colors unless it is given a `colorHex`. */
+function SheetContent({ Content, colorHex, ...contentProps }) {
+  const content = <Content {...contentProps} />;
+  return colorHex ? <ThemeProvider colorHex={colorHex}>{content}</ThemeProvider> : content;
+}
+
 /** Draws sheets in the view tree above `children`: iOS cannot present two `Modal`s at once. */
 export default function SheetProvider({ children }) {
   const { t } = useTranslation();
+  const { hideToast } = useToast();
   const [sheets, setSheets] = useState([]);
   const [presenter] = useState(() => createPresenter(setSheets));
 
   const presenters = useMemo(() => {
-    const showChoice = (props) => presenter.showSheet(ChoiceSheet, props);
+    const showSheet = (Content, props) => {
+      hideToast();
+      return presenter.showSheet(Content, props);
+    };
+    const showChoice = (props) => showSheet(ChoiceSheet, props);
     return {
-      ...presenter,
+      dismissSheets: presenter.dismissSheets,
+      showSheet,
       showChoice,
-      showActions: (props) => presenter.showSheet(ActionSheet, props),
-      promptText: (props) => presenter.showSheet(PromptSheet, props),
-      confirmAction: ({ confirmLabel, isDestructive, ...question }) =>
+      showActions: (props) => showSheet(ActionSheet, props),
+      promptText: (props) => showSheet(PromptSheet, props),
+      confirmAction: ({ confirmLabel, cancelLabel, isDestructive, ...question }) =>
         showChoice({
           ...question,
           choices: [
@@ -60,11 +74,11 @@ export default function SheetProvider({ children }) {
               value: true,
               variant: isDestructive ? 'destructive' : 'primary'
             },
-            { label: t('common.cancel'), value: false, variant: 'surface' }
+            { label: cancelLabel ?? t('common.cancel'), value: false, variant: 'surface' }
           ]
         })
     };
-  }, [presenter, t]);
+  }, [hideToast, presenter, t]);
 
   return (
     <SheetsContext value={presenters}>
@@ -77,7 +91,7 @@ export default function SheetProvider({ children }) {
       </View>
       {sheets.map((sheet) => (
         <PresentedSheetContext key={sheet.id} value={sheet}>
-          <sheet.Content {...sheet.props} />
+          <SheetContent Content={sheet.Content} {...sheet.props} />
         </PresentedSheetContext>
       ))}
     </SheetsContext>

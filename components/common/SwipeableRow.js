@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import useRowSwipe, { SWIPE_BUTTON_WIDTH } from '../../hooks/useRowSwipe';
+import useRowSwipe, { SWIPE_BUTTON_WIDTH } from '../../hooks/lists/useRowSwipe';
 import useTheme from '../../hooks/useTheme';
 import Icon from './Icon';
 import PressableScale from './PressableScale';

@@ -1,11 +1,11 @@
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import useAddFavorite from '../../hooks/useAddFavorite';
-import useBookmarkTransfer from '../../hooks/useBookmarkTransfer';
-import useFavoriteActions from '../../hooks/useFavoriteActions';
-import useFavoriteGroups from '../../hooks/useFavoriteGroups';
-import useFolderActions from '../../hooks/useFolderActions';
+import useAddFavorite from '../../hooks/favorites/useAddFavorite';
+import useBookmarkTransfer from '../../hooks/favorites/useBookmarkTransfer';
+import useFavoriteActions from '../../hooks/favorites/useFavoriteActions';
+import useFavoriteGroups from '../../hooks/favorites/useFavoriteGroups';
+import useFolderActions from '../../hooks/lists/useFolderActions';
 import useSheets from '../../hooks/useSheets';
 import { filterPages } from '../../libs/domain/TextSearch';
 import Button from '../common/Button';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useReorderActions from '../../hooks/lists/useReorderActions';
 import { useActions } from '../../hooks/useBrowserStore';
-import useReorderActions from '../../hooks/useReorderActions';
 import useServices from '../../hooks/useServices';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';

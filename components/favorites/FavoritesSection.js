@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/Tokens';
-import useAddFavorite from '../../hooks/useAddFavorite';
-import useFavoriteActions from '../../hooks/useFavoriteActions';
-import useFavoriteGroups from '../../hooks/useFavoriteGroups';
+import useAddFavorite from '../../hooks/favorites/useAddFavorite';
+import useFavoriteActions from '../../hooks/favorites/useFavoriteActions';
+import useFavoriteGroups from '../../hooks/favorites/useFavoriteGroups';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import IconBadge from '../common/IconBadge';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useFolderActions from '../../hooks/useFolderActions';
-import { toAccessibilityProps } from '../../hooks/useReorderActions';
+import useFolderActions from '../../hooks/lists/useFolderActions';
 import useTheme from '../../hooks/useTheme';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import Favicon from '../browser/Favicon';
 import Icon from '../common/Icon';
 import Tile from '../common/Tile';
@@ -34,7 +34,7 @@ export default function FolderTile({ folder, favorites, isEditing = false, onOpe
       label={t('favorites.folderLabel', { name: folder.name, count: favorites.length })}
       onPress={isEditing ? showMenu : () => onOpen(folder.id)}
       onLongPress={showMenu}
-      {...toAccessibilityProps([{ label: t('favorites.options'), onPress: showMenu }])}
+      {...getAccessibilityActionProps([{ label: t('favorites.options'), onPress: showMenu }])}
     >
       {favorites.length > 0 ? (
         <View style={styles.previews}>{PREVIEW_INDEXES.map(renderPreview)}</View>

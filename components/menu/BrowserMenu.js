@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/Routes';
+import usePageOpener from '../../hooks/browser/usePageOpener';
+import usePageStatus from '../../hooks/browser/usePageStatus';
+import useTabMove from '../../hooks/tabs/useTabMove';
 import { useBrowserStoreApi } from '../../hooks/useBrowserStore';
-import usePageOpener from '../../hooks/usePageOpener';
-import usePageStatus from '../../hooks/usePageStatus';
 import useSheets from '../../hooks/useSheets';
-import useTabMove from '../../hooks/useTabMove';
 import { getDisplayHost, isWebUrl } from '../../libs/domain/WebUrl';
 import { getSpaceName } from '../../libs/format/SpaceName';
 import { selectIsSpaceLocked, selectTab } from '../../libs/store/Selectors';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import usePageOpener from '../../hooks/browser/usePageOpener';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
-import usePageOpener from '../../hooks/usePageOpener';
 import useServices from '../../hooks/useServices';
 import { usePresentedSheet } from '../../hooks/useSheets';
 import useTheme from '../../hooks/useTheme';

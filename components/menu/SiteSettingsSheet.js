@@ -6,7 +6,7 @@ import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import SheetHeader from '../common/SheetHeader';
-import SwitchRow from './SwitchRow';
+import SwitchRow from '../common/SwitchRow';
 import TextSizeStepper from './TextSizeStepper';
 
 /** What `space` remembers about `host`. Private has no site rules. */

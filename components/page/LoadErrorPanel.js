@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import usePageStatus from '../../hooks/browser/usePageStatus';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
-import usePageStatus from '../../hooks/usePageStatus';
 import { getDisplayHost } from '../../libs/domain/WebUrl';
 import Button from '../common/Button';
 import MessagePanel from '../common/MessagePanel';

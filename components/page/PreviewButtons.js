@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/Tokens';
+import usePageStatus from '../../hooks/browser/usePageStatus';
+import useTabLimit from '../../hooks/tabs/useTabLimit';
 import useContentInsets from '../../hooks/useContentInsets';
-import usePageStatus from '../../hooks/usePageStatus';
 import useRuntime from '../../hooks/useRuntime';
-import useTabLimit from '../../hooks/useTabLimit';
 import { isWebUrl } from '../../libs/domain/WebUrl';
 import Button from '../common/Button';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/Tokens';
-import useAddressLabel from '../../hooks/useAddressLabel';
-import usePageStatus from '../../hooks/usePageStatus';
+import useAddressLabel from '../../hooks/browser/useAddressLabel';
+import usePageStatus from '../../hooks/browser/usePageStatus';
 import Favicon from '../browser/Favicon';
 import Grabber from '../common/Grabber';
 import IconButton from '../common/IconButton';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import usePageStatus from '../../hooks/usePageStatus';
+import usePageStatus from '../../hooks/browser/usePageStatus';
 import useSpringValue from '../../hooks/useSpringValue';
 import useTheme from '../../hooks/useTheme';
 

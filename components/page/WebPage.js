@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import usePageEvents from '../../hooks/browser/usePageEvents';
+import usePageStatus from '../../hooks/browser/usePageStatus';
+import useSiteSettingsSync from '../../hooks/browser/useSiteSettingsSync';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import usePageEvents from '../../hooks/usePageEvents';
-import usePageStatus from '../../hooks/usePageStatus';
-import useSiteSettingsSync from '../../hooks/useSiteSettingsSync';
 import { PAGE_SCRIPT } from '../../libs/pageScripts';
 import { selectDesktopHosts } from '../../libs/store/Selectors';
 import LoadErrorPanel from './LoadErrorPanel';

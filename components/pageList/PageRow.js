@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/Tokens';
-import useRowMetrics from '../../hooks/useRowMetrics';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import useTheme from '../../hooks/useTheme';
 import { getDisplayHost } from '../../libs/domain/WebUrl';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import Favicon from '../browser/Favicon';
 import GroupedItem from '../common/GroupedItem';
 import IconButton from '../common/IconButton';
 import SwipeableRow from '../common/SwipeableRow';
 import PageRowText from './PageRowText';
-import { getAccessibilityActionProps } from './RowAccessibility';
 
 /**
  * An open tab, an archived tab or a visit in a `RowList`. `handlers` is a stable

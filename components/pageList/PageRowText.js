@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useRowMetrics from '../../hooks/useRowMetrics';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import { splitByMatch } from '../../libs/domain/TextSearch';
 import AppText from '../common/AppText';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useSpaceUnlock from '../../hooks/useSpaceUnlock';
+import useSpaceUnlock from '../../hooks/spaces/useSpaceUnlock';
 import Button from '../common/Button';
 import MessagePanel from '../common/MessagePanel';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { MIN_TOUCH_SIZE, ROW_MIN_HEIGHT } from '../../constants/Tokens';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import { toAccessibilityProps } from '../../hooks/useReorderActions';
 import useSheets from '../../hooks/useSheets';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import { selectIsSpaceLocked, selectOpenTabs } from '../../libs/store/Selectors';
 import GroupedItem from '../common/GroupedItem';
 import Icon from '../common/Icon';
@@ -36,7 +36,7 @@ export default function ReorderableSpaceRow({ space, reorderActions, onEdit }) {
         onLongPress={() =>
           showActions({ title: space.name, actions: [editAction, ...reorderActions] })
         }
-        {...toAccessibilityProps(reorderActions)}
+        {...getAccessibilityActionProps(reorderActions)}
         control={
           reorderActions.length > 0 && (
             <Sortable.Handle>
@@ -44,7 +44,7 @@ export default function ReorderableSpaceRow({ space, reorderActions, onEdit }) {
                 accessible
                 role="img"
                 aria-label={t('spaces.dragHandle', { name: space.name })}
-                {...toAccessibilityProps(reorderActions)}
+                {...getAccessibilityActionProps(reorderActions)}
                 style={styles.handle}
               >
                 <Icon name="reorder-three" size={26} color="secondaryText" />

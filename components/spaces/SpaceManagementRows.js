@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useSpaceManagement from '../../hooks/spaces/useSpaceManagement';
 import useBrowserStore from '../../hooks/useBrowserStore';
-import useSpaceManagement from '../../hooks/useSpaceManagement';
 import IconBadge from '../common/IconBadge';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
-import SwitchRow from '../menu/SwitchRow';
+import SwitchRow from '../common/SwitchRow';
 
 /** The rows that lock, reorder, sign out of and delete a saved `space`. `colorHex` tints sheets. */
 export default function SpaceManagementRows({ space, colorHex, onReorder, onDeleted }) {

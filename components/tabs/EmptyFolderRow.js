@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/Tokens';
-import useRowMetrics from '../../hooks/useRowMetrics';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import AppText from '../common/AppText';
 import GroupedItem from '../common/GroupedItem';
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SCREEN_MARGIN } from '../../constants/Tokens';
-import useFolderActions from '../../hooks/useFolderActions';
-import useRowMetrics from '../../hooks/useRowMetrics';
+import useFolderActions from '../../hooks/lists/useFolderActions';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import useSpringValue from '../../hooks/useSpringValue';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import GroupedItem from '../common/GroupedItem';
 import Icon from '../common/Icon';
 import IconBadge from '../common/IconBadge';
 import ListRow from '../common/ListRow';
-import { getAccessibilityActionProps } from '../pageList/RowAccessibility';
 
 const CHEVRON_SIZE = 18;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import useContentInsets from '../../hooks/useContentInsets';
 import { getDisplayHost } from '../../libs/domain/WebUrl';
+import { getAccessibilityActionProps } from '../../libs/format/AccessibilityActions';
 import Favicon from '../browser/Favicon';
 import Tile from '../common/Tile';
-import { getAccessibilityActionProps } from '../pageList/RowAccessibility';
 
 const MIN_COLUMN_WIDTH = 84;
 /** The visible part of the next tile when the row scrolls. */

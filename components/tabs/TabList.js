@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useOpenTabHandlers from '../../hooks/tabs/useOpenTabHandlers';
 import useBrowserStore from '../../hooks/useBrowserStore';
 import useCurrentTime from '../../hooks/useCurrentTime';
-import useOpenTabHandlers from '../../hooks/useOpenTabHandlers';
 import { findRecord } from '../../libs/domain/Records';
 import { buildTabRows } from '../../libs/domain/TabRows';
 import { selectFavorites, selectFolders, selectOpenTabs } from '../../libs/store/Selectors';

@@ -1,11 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useArchivedTabHandlers from '../../hooks/useArchivedTabHandlers';
+import useArchivedTabHandlers from '../../hooks/tabs/useArchivedTabHandlers';
+import useOpenTabHandlers from '../../hooks/tabs/useOpenTabHandlers';
 import useBrowserStore from '../../hooks/useBrowserStore';
 import useCurrentTime from '../../hooks/useCurrentTime';
-import useOpenTabHandlers from '../../hooks/useOpenTabHandlers';
 import { buildTabSearchRows } from '../../libs/domain/TabRows';
 import { selectArchivedTabs, selectOpenTabs } from '../../libs/store/Selectors';
+import CancelButton from '../common/CancelButton';
 import RowList from '../common/RowList';
 import SearchBar from '../common/SearchBar';
 import NoResultsPanel from '../pageList/NoResultsPanel';
@@ -53,9 +54,11 @@ export default function TabSearch({ space, onTabOpened, onCancel }) {
         label={t('tabSwitcher.search')}
         query={query}
         onChangeQuery={setQuery}
-        onCancel={onCancel}
+
         autoFocus
-      />
+      >
+        <CancelButton onPress={onCancel} />
+      </SearchBar>
     </>
   );
 }

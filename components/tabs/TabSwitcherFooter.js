@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BUTTON_HEIGHT } from '../../constants/Tokens';
-import useContentInsets from '../../hooks/useContentInsets';
+import AddButton from '../common/AddButton';
 import Button from '../common/Button';
-import IconButton from '../common/IconButton';
+import ScreenFooter from '../common/ScreenFooter';
 import SpaceRow from './SpaceRow';
 
 /** The row of spaces, the new tab button and Done. */
 export default function TabSwitcherFooter({ spaceId, isLocked, onShowPicker, onNewTab, onDone }) {
   const { t } = useTranslation();
-  const { bottom, horizontal } = useContentInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: bottom, paddingHorizontal: horizontal }]}>
+    <ScreenFooter>
       <SpaceRow selectedSpaceId={spaceId} onShowPicker={onShowPicker} />
-      <IconButton
-        iconName="add"
-        iconSize={26}
+      <AddButton
         size={BUTTON_HEIGHT}
-        color="onAccent"
-        background="accent"
         label={t('tabSwitcher.newTab')}
         disabled={isLocked}
         onPress={onNewTab}
@@ -30,12 +25,11 @@ export default function TabSwitcherFooter({ spaceId, isLocked, onShowPicker, onN
         onPress={onDone}
         style={styles.doneButton}
       />
-    </View>
+    </ScreenFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 4 },
   newTabButton: { marginLeft: 'auto' },
   doneButton: { paddingHorizontal: 16 }
 });

@@ -10,14 +10,13 @@ import {
   NEWS_URL,
   buildTwoSpaces,
   pickSpace,
-  pressButton,
   pressMenuItem,
-  queryButton,
   readSavedUrls,
   renderLoadedPage,
   submitAddress,
   typeAddress
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 import renderApp from '../../support/renderApp';
 
 const renderEmptySpace = () => renderApp({ records: { spaces: [buildSpace()] } });
@@ -31,7 +30,7 @@ describe('the bar', () => {
 
   test('shows no host in a new tab until it commits', async () => {
     const app = await renderEmptySpace();
-    await submitAddress(app, 'bank.example.org');
+    await submitAddress('bank.example.org');
     await app.getActiveWebView().startLoad();
     expect(screen.queryByText('bank.example.org')).toBeNull();
   });
@@ -50,16 +49,16 @@ describe('the bar', () => {
   });
 
   test('offers Stop while a page loads', async () => {
-    const { app, view } = await renderLoadedPage();
+    const { view } = await renderLoadedPage();
     await view.startLoad('https://slow.example.org/');
-    await pressButton(app, 'Stop');
+    await pressButton('Stop');
     expect(view.commands).toContainEqual({ name: 'stopLoading' });
   });
 
   test('goes back to the previous page', async () => {
-    const { app, view } = await renderLoadedPage();
+    const { view } = await renderLoadedPage();
     await view.load({ url: 'https://other.example.org/' });
-    await pressButton(app, 'Previous page');
+    await pressButton('Previous page');
     expect(view.pendingUrl).toBe(NEWS_URL);
   });
 
@@ -72,74 +71,74 @@ describe('the bar', () => {
 
 describe('address entry', () => {
   test('loads an address in the current tab with https added', async () => {
-    const { app, view } = await renderLoadedPage();
-    await submitAddress(app, 'example.org/a');
+    const { view } = await renderLoadedPage();
+    await submitAddress('example.org/a');
     expect(view.pendingUrl).toBe('https://example.org/a');
   });
 
   test('sends other text to the chosen search engine', async () => {
-    const { app, view } = await renderLoadedPage({
+    const { view } = await renderLoadedPage({
       settings: buildSettings({ searchEngine: 'kagi' })
     });
-    await submitAddress(app, 'tea & cake');
+    await submitAddress('tea & cake');
     expect(view.pendingUrl).toBe('https://kagi.com/search?q=tea%20%26%20cake');
   });
 
   test('ignores empty input', async () => {
     const app = await renderEmptySpace();
-    await submitAddress(app, '   ');
+    await submitAddress('   ');
     expect(app.listWebViews()).toEqual([]);
   });
 
   test('loads user info but does not store it', async () => {
     const app = await renderEmptySpace();
-    await submitAddress(app, 'https://user:secret@example.org/');
+    await submitAddress('https://user:secret@example.org/');
     expect(app.getActiveWebView().pendingUrl).toBe('https://user:secret@example.org/');
     expect(await readSavedUrls(app, 'tabs')).toEqual(['https://example.org/']);
   });
 
   test('never suggests the records of another space', async () => {
-    const { app } = await renderLoadedPage({
+    await renderLoadedPage({
       history: [
         buildVisit({ spaceId: 'personal', title: 'Plants' }),
         buildVisit({ spaceId: 'work', title: 'Planning' })
       ],
       favorites: [buildFavorite({ spaceId: 'work', title: 'Planner' })]
     });
-    await typeAddress(app, 'plan');
+    await typeAddress('plan');
     expect(screen.getByText('Plants')).toBeOnTheScreen();
     expect(screen.queryByText(/Planning|Planner|Switch to tab/)).toBeNull();
   });
 
   test('suggests no history in Private', async () => {
-    const { app } = await renderLoadedPage({
+    await renderLoadedPage({
       history: [buildVisit({ spaceId: 'personal', title: 'Plants' })]
     });
-    await pickSpace(app, 'Private');
-    await typeAddress(app, 'plan');
+    await pickSpace('Private');
+    await typeAddress('plan');
     expect(screen.queryByText('Plants')).toBeNull();
   });
 
   test('switches to a suggested open tab', async () => {
     const recipeTab = buildTab({ spaceId: 'personal', title: 'Soup recipe' });
     const { app } = await renderLoadedPage({ tabs: [...buildTwoSpaces().tabs, recipeTab] });
-    await typeAddress(app, 'soup');
-    await pressButton(app, /Switch to tab/);
+    await typeAddress('soup');
+    await pressButton(/Switch to tab/);
     expect(app.getActiveWebView().pendingUrl).toBe(recipeTab.url);
   });
 
   test('a new tab has no record until something loads', async () => {
-    const { app } = await renderLoadedPage();
-    await pressMenuItem(app, 'New tab');
-    await pressButton(app, 'Cancel');
+    await renderLoadedPage();
+    await pressMenuItem('New tab');
+    await pressButton('Cancel');
     expect(queryButton('Tabs: 1')).toBeOnTheScreen();
   });
 
   test('offers to archive the oldest tabs when the space is full', async () => {
     const tabs = Array.from({ length: 500 }, () => buildTab());
-    const app = await renderApp({ records: { spaces: [buildSpace({ id: 'space-1' })], tabs } });
-    await submitAddress(app, 'example.org');
-    await pressButton(app, 'Archive oldest tabs');
+    await renderApp({ records: { spaces: [buildSpace({ id: 'space-1' })], tabs } });
+    await submitAddress('example.org');
+    await pressButton('Archive oldest tabs');
     expect(queryButton('Tabs: 451')).toBeOnTheScreen();
   });
 });

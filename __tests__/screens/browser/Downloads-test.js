@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  NEWS_URL,
-  pressButton,
-  pressMenuItem,
-  queryButton,
-  renderLoadedPage,
-  swipeBar
-} from '../../support/browserActions';
+import { NEWS_URL, pressMenuItem, renderLoadedPage, swipeBar } from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 
 const STATEMENT = { url: 'https://bank.example.com/statement', fileName: 'Statement.pdf' };
 
@@ -43,7 +37,7 @@ describe('a download', () => {
     await download.finish();
     expect(screen.queryByText('Statement.pdf')).toBeNull();
     await swipeBar(app, -0.4);
-    await pressButton(app, /^Statement\.pdf/);
+    await pressButton(/^Statement\.pdf/);
     expect(app.getCalls('files.shareDownload')).toEqual([[download.fileUri]]);
   });
 
@@ -71,7 +65,7 @@ describe('a download', () => {
 
 test('Share sends the current URL', async () => {
   const { app } = await renderLoadedPage();
-  await pressMenuItem(app, 'Share');
+  await pressMenuItem('Share');
   expect(app.getCalls('sharing.shareUrl')).toEqual([[NEWS_URL]]);
 });
 
@@ -82,7 +76,7 @@ describe('a link to another app', () => {
     const { app, view } = await renderLoadedPage();
     await view.requestNavigation(MAIL_URL);
     expect(app.getCalls('linking.openUrl')).toEqual([]);
-    await pressButton(app, 'Continue');
+    await pressButton('Continue');
     expect(app.getCalls('linking.openUrl')).toEqual([[MAIL_URL]]);
   });
 
@@ -90,7 +84,7 @@ describe('a link to another app', () => {
     const { app, view } = await renderLoadedPage();
     app.setCallFailing('linking.openUrl', true);
     await view.requestNavigation('maps://somewhere');
-    await pressButton(app, 'Continue');
+    await pressButton('Continue');
     expect(screen.getByText('No app on this iPhone can open that link')).toBeOnTheScreen();
   });
 

@@ -3,12 +3,11 @@ import { buildSpace } from '../../../dev/SampleRecords';
 import {
   NEWS_URL,
   buildTwoSpaces,
-  pressButton,
-  queryButton,
   renderLoadedPage,
   submitAddress,
   swipeBar
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 import renderApp from '../../support/renderApp';
 
 const FAILING_URL = 'https://seeds.example.com/';
@@ -40,8 +39,8 @@ test("the offline panel shows the engine's message", async () => {
 });
 
 test('Retry loads the URL that failed, not the previous page', async () => {
-  const { app, view } = await renderFailure('offline');
-  await pressButton(app, 'Retry');
+  const { view } = await renderFailure('offline');
+  await pressButton('Retry');
   expect(view.pendingUrl).toBe(FAILING_URL);
 });
 
@@ -59,16 +58,16 @@ test('a certificate warning offers no way to continue', async () => {
 });
 
 test('"Go back" returns to the previous page', async () => {
-  const { app } = await renderFailure('certificate');
-  await pressButton(app, 'Go back');
+  await renderFailure('certificate');
+  await pressButton('Go back');
   expect(queryButton('Address: news.example.com')).toBeOnTheScreen();
 });
 
 test('"Go back" in a new tab closes it and shows the start panel', async () => {
   const app = await renderApp({ records: { spaces: [buildSpace()] } });
-  await submitAddress(app, FAILING_URL);
+  await submitAddress(FAILING_URL);
   await app.getActiveWebView().failLoad('certificate');
-  await pressButton(app, 'Go back');
+  await pressButton('Go back');
   expect(queryButton('Search or enter address')).toBeOnTheScreen();
   expect(queryButton('Tabs: 0')).toBeOnTheScreen();
 });
@@ -76,21 +75,21 @@ test('"Go back" in a new tab closes it and shows the start panel', async () => {
 test('"Go back" in a restored tab keeps the tab', async () => {
   const app = await renderApp({ records: buildTwoSpaces() });
   await app.getActiveWebView().failLoad('certificate');
-  await pressButton(app, 'Go back');
+  await pressButton('Go back');
   expect(queryButton('Tabs: 1')).toBeOnTheScreen();
 });
 
 test('a refused address without a scheme can be tried without encryption', async () => {
-  const { app, view } = await renderLoadedPage();
-  await submitAddress(app, 'router.local');
+  const { view } = await renderLoadedPage();
+  await submitAddress('router.local');
   await view.failLoad('refused');
-  await pressButton(app, 'Try without encryption');
+  await pressButton('Try without encryption');
   expect(view.pendingUrl).toBe('http://router.local/');
 });
 
 test('an address typed with https is never downgraded', async () => {
-  const { app, view } = await renderLoadedPage();
-  await submitAddress(app, 'https://router.local');
+  const { view } = await renderLoadedPage();
+  await submitAddress('https://router.local');
   await view.failLoad('refused');
   expect(queryButton('Try without encryption')).toBeNull();
 });

@@ -5,12 +5,11 @@ import {
   PERSONAL,
   WORK,
   buildTwoSpaces,
-  pressButton,
   pressMenuItem,
-  queryButton,
   renderLoadedPage,
   swipeBar
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 import renderApp from '../../support/renderApp';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
@@ -22,7 +21,7 @@ function renderLockedSpace(records) {
 
 async function renderUnlockedSpace(records) {
   const app = await renderLockedSpace(records);
-  await pressButton(app, 'Unlock');
+  await pressButton('Unlock');
   await app.getActiveWebView().load({ title: 'News' });
   return app;
 }
@@ -35,20 +34,20 @@ test('a locked space loads no page', async () => {
 
 test('authentication shows the page', async () => {
   const app = await renderLockedSpace();
-  await pressButton(app, 'Unlock');
+  await pressButton('Unlock');
   expect(app.getActiveWebView().pendingUrl).toBe(NEWS_URL);
 });
 
 test('cancelled authentication keeps address entry closed', async () => {
   const app = await renderLockedSpace();
   app.setAuthenticationResult('cancelled');
-  await pressButton(app, 'Search or enter address');
+  await pressButton('Search or enter address');
   expect(screen.queryByPlaceholderText('Search or enter address')).toBeNull();
 });
 
 test("a locked space's menu leads to neither its favorites nor its history", async () => {
-  const app = await renderLockedSpace();
-  await pressButton(app, 'Menu');
+  await renderLockedSpace();
+  await pressButton('Menu');
   expect(queryButton(/Favorites|History|New tab/)).toBeNull();
 });
 
@@ -64,14 +63,14 @@ test('locking closes the History screen', async () => {
   const app = await renderUnlockedSpace({
     history: [buildVisit({ spaceId: 'personal', title: 'Diary' })]
   });
-  await pressMenuItem(app, 'History');
+  await pressMenuItem('History');
   await app.setAppState('background');
   expect(screen.queryByText('Diary', INCLUDING_HIDDEN)).toBeNull();
 });
 
 test('locking closes an open sheet', async () => {
   const app = await renderUnlockedSpace();
-  await pressButton(app, 'Menu');
+  await pressButton('Menu');
   await app.setAppState('background');
   expect(screen.queryByText('News', INCLUDING_HIDDEN)).toBeNull();
 });

@@ -3,12 +3,11 @@ import { buildScrollRestoreScript } from '../../../libs/pageScripts';
 import {
   NEWS_URL,
   buildTwoSpaces,
-  pressButton,
-  queryButton,
   renderLoadedPage,
   scrollThrough,
   swipeBar
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 import renderApp from '../../support/renderApp';
 
 const PILL = 'Show controls for news.example.com';
@@ -29,9 +28,9 @@ describe('the pill', () => {
   });
 
   test('restores the bar when tapped', async () => {
-    const { app, view } = await renderLoadedPage();
+    const { view } = await renderLoadedPage();
     await scrollThrough(view, DOWNWARD_OFFSETS);
-    await pressButton(app, PILL);
+    await pressButton(PILL);
     expect(queryButton('Menu')).toBeOnTheScreen();
   });
 

@@ -4,11 +4,10 @@ import {
   PERSONAL,
   SMALL_PNG,
   buildTwoSpaces,
-  pressButton,
   pressMenuItem,
-  queryButton,
   renderLoadedPage
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton, queryButton } from '../../support/controlSteps';
 import renderApp from '../../support/renderApp';
 
 test("the first web view after a cold launch has its space's data store", async () => {
@@ -34,7 +33,7 @@ test('a failed read shows an error instead of First run, and writes nothing', as
 test('Retry after a failed read opens the stored spaces', async () => {
   const app = await renderApp({ records: buildTwoSpaces(), areStorageReadsFailing: true });
   app.setStorageReadsFailing(false);
-  await pressButton(app, 'Retry');
+  await pressButton('Retry');
   expect(queryButton('Space: Personal')).toBeOnTheScreen();
 });
 
@@ -57,9 +56,9 @@ test('the user is told about a collection that cannot be parsed', async () => {
 test('a rejected write shows "Couldn\'t save changes" and keeps the previous state', async () => {
   const { app } = await renderLoadedPage();
   app.setStorageWritesFailing(true);
-  await pressMenuItem(app, 'Pin');
+  await pressMenuItem('Pin');
   expect(screen.getByText("Couldn't save changes")).toBeOnTheScreen();
-  await pressButton(app, 'Menu');
+  await pressButton('Menu');
   expect(queryButton('Unpin')).toBeNull();
 });
 
@@ -72,8 +71,8 @@ test('Restart after a render error returns to the page that was open', async () 
     throw new Error('getFaviconUri was set to fail');
   };
   await view.postMessage({ type: 'favicon', base64Png: SMALL_PNG });
-  await pressButton(app, 'Menu');
-  await pressButton(app, 'Restart');
+  await pressButton('Menu');
+  await pressButton('Restart');
   consoleError.mockRestore();
   expect(app.getActiveWebView().pendingUrl).toBe('https://news.example.com/story');
 });

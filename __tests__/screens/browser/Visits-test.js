@@ -1,11 +1,11 @@
 import {
   NEWS_URL,
   SMALL_PNG,
-  pressButton,
   readSavedCollection,
   readSavedUrls,
   renderLoadedPage
-} from '../../support/browserActions';
+} from '../../support/browserSteps';
+import { pressButton } from '../../support/controlSteps';
 
 const STORY_URL = 'https://news.example.com/story';
 
@@ -36,7 +36,7 @@ test('a failed load is not a visit', async () => {
 
 test('a reload is not a visit', async () => {
   const { app, view } = await renderLoadedPage();
-  await pressButton(app, 'Reload');
+  await pressButton('Reload');
   await view.load();
   expect(await readSavedUrls(app, 'history')).toEqual([]);
 });
