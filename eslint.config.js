@@ -25,7 +25,7 @@ const ALL_ICON_FONTS = {
 };
 const USER_INTERFACE = {
   group: ['react', 'react-*', '**/components/**', '**/hooks/**', '**/screens/**'],
-  message: 'libs/domain and libs/store do not depend on React.'
+  message: 'libs/domain, libs/store and libs/browser do not depend on React.'
 };
 const STORE = {
   group: ['**/store/**', '**/useBrowserStore', '**/useServices'],
@@ -52,7 +52,7 @@ module.exports = defineConfig([
   ),
   restrictImports(['components/**', 'hooks/**'], [...APP_RESTRICTIONS, NAVIGATION]),
   restrictImports(['components/common/**'], [...APP_RESTRICTIONS, NAVIGATION, STORE]),
-  restrictImports(['libs/store/**'], [...APP_RESTRICTIONS, USER_INTERFACE]),
+  restrictImports(['libs/store/**', 'libs/browser/**'], [...APP_RESTRICTIONS, USER_INTERFACE]),
   restrictImports(['libs/domain/**'], [...APP_RESTRICTIONS, USER_INTERFACE, STORE]),
   restrictImports(['index.js', 'libs/services/**'], [DEV_TOOLS]),
   { files: ['__tests__/**', 'dev/**'], languageOptions: { globals: globals.jest } },
