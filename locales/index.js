@@ -1,6 +1,14 @@
-import browser from './en/browser.json';
-import common from './en/common.json';
-import manage from './en/manage.json';
-import tabs from './en/tabs.json';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import ja from './ja.json';
 
-export const TRANSLATIONS = { en: { translation: { ...common, ...browser, ...tabs, ...manage } } };
+/** i18next resources. Every language except English is model-translated. */
+export const TRANSLATIONS = {
+  en: { translation: en },
+  de: { translation: de },
+  es: { translation: es },
+  fr: { translation: fr },
+  ja: { translation: ja }
+};
