@@ -18,15 +18,20 @@ export function createIndexGetter(fieldName) {
   });
 }
 
-const groupBySpaceId = memoizeByIdentity((collection) => {
-  const groups = new Map();
-  collection.forEach((record) => {
-    const group = groups.get(record.spaceId);
-    if (group) group.push(record);
-    else groups.set(record.spaceId, [record]);
-  });
-  return groups;
-});
+/**
+ * Returns `(collection, id) => record`. It remembers each record's array index, which most changes
+ * keep, so that a new version of a large collection is neither scanned nor indexed again.
+ */
+export function createRecordFinder() {
+  const indexesById = new Map();
+  return (collection, id) => {
+    const candidate = collection[indexesById.get(id)];
+    if (candidate?.id === id) return candidate;
+    const index = collection.findIndex((record) => record.id === id);
+    indexesById.set(id, index);
+    return collection[index];
+  };
+}
 
 function hasSameElements(first, second) {
   return first.length === second.length && first.every((value, index) => value === second[index]);
@@ -42,7 +47,7 @@ export function createSpaceListGetter({ predicate, compare } = {}) {
   const previousResults = new WeakMap();
 
   function computeList(collection, spaceId) {
-    const group = groupBySpaceId(collection).get(spaceId) ?? EMPTY_LIST;
+    const group = collection.filter((record) => record.spaceId === spaceId);
     const records = predicate ? group.filter(predicate) : group;
     if (records.length === 0) return EMPTY_LIST;
     const previous = previousResults.get(records[0]);

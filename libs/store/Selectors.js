@@ -11,6 +11,7 @@ import { getDisplayHost, toStoredUrl } from '../domain/WebUrl';
 import {
   EMPTY_LIST,
   createIndexGetter,
+  createRecordFinder,
   createSpaceListGetter,
   memoizeByIdentity
 } from './Memoization';
@@ -27,7 +28,7 @@ const PRIVATE_SPACE = {
   requiresAuthentication: false
 };
 
-const getIndexById = createIndexGetter('id');
+const findPersistedTab = createRecordFinder();
 const getIndexByUrl = createIndexGetter('url');
 const getIndexByHost = createIndexGetter('host');
 const getUnsortedList = createSpaceListGetter();
@@ -88,8 +89,8 @@ export function selectIsSpaceLocked(state, spaceId) {
 
 export function selectTab(state, tabId) {
   return (
-    getIndexById(selectCollection(state, PRIVATE_SPACE_ID, 'tabs')).get(tabId) ??
-    getIndexById(state.tabs).get(tabId)
+    findRecord(selectCollection(state, PRIVATE_SPACE_ID, 'tabs'), tabId) ??
+    findPersistedTab(state.tabs, tabId)
   );
 }
 

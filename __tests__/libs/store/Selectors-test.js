@@ -57,3 +57,12 @@ test('a favorite is found by URL within its space only', async () => {
   expect(Selectors.selectFavoriteByUrl(getState(), 'home', PAGE.url).id).toBe('favorite');
   expect(Selectors.selectFavoriteByUrl(getState(), 'work', PAGE.url)).toBeUndefined();
 });
+
+test('selectTab follows a tab whose index changes, and misses a closed tab', async () => {
+  const tabs = ['first', 'second', 'third'].map((id) => buildTab({ id, spaceId: 'home' }));
+  const { actions, getState } = await openStore({ tabs });
+  const selectIds = () => tabs.map(({ id }) => Selectors.selectTab(getState(), id)?.id);
+  expect(selectIds()).toEqual(['first', 'second', 'third']);
+  actions.closeTab('first');
+  expect(selectIds()).toEqual([undefined, 'second', 'third']);
+});
