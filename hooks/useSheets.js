@@ -19,6 +19,9 @@ export default function useSheets() {
   return useContext(SheetsContext);
 }
 
+/** Holds true while a sheet is open. */
+export const SheetOpenContext = createContext(false);
+
 export const PresentedSheetContext = createContext(null);
 
 /** Returns `{ isOpen, closeSheet(result), onClosed }` for the sheet that contains the caller. */

@@ -36,6 +36,7 @@ export default function BrowserScreen({ navigation }) {
   const sequence = useBrowserStore(selectSpaceSequence);
   const isLocked = useBrowserStore((state) => selectIsSpaceLocked(state, space?.id));
   const isAddressEntryOpen = useStore(interfaceStore, (state) => state.isAddressEntryOpen);
+  const hasPreview = useStore(pagePool, (state) => state.previewSessions.length > 0);
   const showSpacePicker = useSpacePicker({
     onNewSpace: () => navigation.navigate(ROUTES.spaceEditor),
     onEditSpaces: () => navigation.navigate(ROUTES.spaces)
@@ -77,7 +78,7 @@ export default function BrowserScreen({ navigation }) {
   }
 
   return (
-    <SpaceScreen space={space} gradientHeight={gradientHeight}>
+    <SpaceScreen space={space} gradientHeight={gradientHeight} hasScrim={hasPreview}>
       <SwipePositionContext value={position}>
         <View collapsable={false} aria-hidden={isAddressEntryOpen} style={styles.browser}>
           <SpaceLayers

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/common/Button';
+import ScreenFooter from '../components/common/ScreenFooter';
 import TextSizeStepper from '../components/menu/TextSizeStepper';
 import ReaderPage from '../components/page/ReaderPage';
 import SpaceScreen from '../components/spaces/SpaceScreen';
@@ -9,7 +10,6 @@ import { RADII, SHADOWS } from '../constants/Tokens';
 import useBrowserLayout from '../hooks/browser/useBrowserLayout';
 import usePageOpener from '../hooks/browser/usePageOpener';
 import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
-import useContentInsets from '../hooks/useContentInsets';
 import useRuntime from '../hooks/useRuntime';
 import useTheme from '../hooks/useTheme';
 import { selectCurrentSpace } from '../libs/store/Selectors';
@@ -22,7 +22,6 @@ export default function ReaderScreen({ navigation, route }) {
   const { updateSettings } = useActions();
   const { openInCurrentTab } = usePageOpener();
   const { stripHeight, sideInset, gradientHeight } = useBrowserLayout();
-  const { bottom, horizontal } = useContentInsets();
   const space = useBrowserStore(selectCurrentSpace);
   const storedTextSize = useBrowserStore((state) => state.settings.readerTextSizePercentage);
   const [textSizePercentage, setTextSizePercentage] = useState(storedTextSize);
@@ -62,19 +61,12 @@ export default function ReaderScreen({ navigation, route }) {
           />
         )}
       </View>
-      <View
-        pointerEvents="box-none"
-        style={[styles.controls, { bottom, left: horizontal, right: horizontal }]}
-      >
-        <View style={[styles.stepper, styles.raised, { backgroundColor: theme.surface }]}>
+      <ScreenFooter>
+        <View style={[styles.stepper, { backgroundColor: theme.surface }]}>
           <TextSizeStepper percentage={textSizePercentage} onChange={changeTextSize} />
         </View>
-        <Button
-          label={t('common.done')}
-          onPress={() => navigation.goBack()}
-          style={styles.raised}
-        />
-      </View>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </ScreenFooter>
     </SpaceScreen>
   );
 }
@@ -86,7 +78,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.page,
     borderTopRightRadius: RADII.page
   },
-  controls: { position: 'absolute', flexDirection: 'row', justifyContent: 'space-between' },
-  stepper: { padding: 4, borderRadius: RADII.capsule },
-  raised: { boxShadow: SHADOWS.floating }
+  stepper: { marginRight: 'auto', padding: 4, borderRadius: RADII.capsule, boxShadow: SHADOWS.card }
 });

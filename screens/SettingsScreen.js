@@ -14,6 +14,7 @@ import useClearHistory from '../hooks/history/useClearHistory';
 import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
 import useVisibleSiteRules from '../hooks/spaces/useVisibleSiteRules';
 import useBrowserStore from '../hooks/useBrowserStore';
+import useCardViewport from '../hooks/useCardViewport';
 import useContentInsets from '../hooks/useContentInsets';
 import useServices from '../hooks/useServices';
 import { selectCurrentSpace } from '../libs/store/Selectors';
@@ -21,7 +22,8 @@ import { selectCurrentSpace } from '../libs/store/Selectors';
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const { horizontal, bottom } = useContentInsets();
+  const { bottom } = useContentInsets();
+  const { viewportStyle, contentStyle } = useCardViewport();
   const space = useBrowserStore(selectCurrentSpace);
   const spaceCount = useBrowserStore((state) => state.spaces.length);
   const { rules } = useVisibleSiteRules();
@@ -35,7 +37,10 @@ export default function SettingsScreen({ navigation }) {
   return (
     <SpaceScreen space={space}>
       <ScreenHeader title={t('settings.title')} onBack={() => navigation.goBack()} />
-      <ScrollView contentContainerStyle={{ paddingHorizontal: horizontal, paddingBottom: bottom }}>
+      <ScrollView
+        style={viewportStyle}
+        contentContainerStyle={[contentStyle, { paddingBottom: bottom }]}
+      >
         <ArchiveIntervalOptions />
         <AppIconOptions />
         <ListGroup style={styles.group}>
@@ -43,7 +48,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             title={t('spacePicker.title')}
             value={spaceCount}
-            lineCount={3}
+            isMultiline
             leading={<IconBadge iconName="color-palette" />}
             trailingIconName="chevron-forward"
             onPress={() => navigation.navigate(ROUTES.spaces)}
@@ -51,7 +56,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             title={t('siteRules.title')}
             value={rules.length > 0 ? rules.length : undefined}
-            lineCount={3}
+            isMultiline
             leading={<IconBadge iconName="git-branch" />}
             trailingIconName="chevron-forward"
             onPress={() => navigation.navigate(ROUTES.siteRules)}
@@ -59,7 +64,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             title={t('settings.language')}
             subtitle={t('settings.languageDetail')}
-            lineCount={3}
+            isMultiline
             leading={<IconBadge iconName="language" />}
             trailingIconName="open-outline"
             onPress={() => linking.openSettings()}
@@ -70,7 +75,7 @@ export default function SettingsScreen({ navigation }) {
             <ListRow
               title={t('settings.clearHistory')}
               titleColor="danger"
-              lineCount={3}
+              isMultiline
               onPress={clearHistory}
             />
           </ListGroup>

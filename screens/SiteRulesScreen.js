@@ -12,6 +12,7 @@ import SpaceScreen from '../components/spaces/SpaceScreen';
 import useSpaceUnlock from '../hooks/spaces/useSpaceUnlock';
 import useVisibleSiteRules from '../hooks/spaces/useVisibleSiteRules';
 import useBrowserStore from '../hooks/useBrowserStore';
+import useCardViewport from '../hooks/useCardViewport';
 import useContentInsets from '../hooks/useContentInsets';
 import { selectCurrentSpace } from '../libs/store/Selectors';
 
@@ -28,7 +29,7 @@ function LockedSpaceList({ spaces }) {
             key={space.id}
             title={space.name}
             subtitle={t('siteRules.unlockDetail')}
-            lineCount={2}
+            isMultiline
             leading={<SpaceBadge space={space} />}
             trailingIconName="lock-closed"
             onPress={() => ensureUnlocked(space.id)}
@@ -41,7 +42,8 @@ function LockedSpaceList({ spaces }) {
 
 export default function SiteRulesScreen({ navigation }) {
   const { t } = useTranslation();
-  const { horizontal, bottom } = useContentInsets();
+  const { bottom } = useContentInsets();
+  const { viewportStyle, contentStyle } = useCardViewport();
   const space = useBrowserStore(selectCurrentSpace);
   const { rules, lockedSpaces } = useVisibleSiteRules();
 
@@ -70,10 +72,8 @@ export default function SiteRulesScreen({ navigation }) {
           ListFooterComponent={
             lockedSpaces.length > 0 ? <LockedSpaceList spaces={lockedSpaces} /> : null
           }
-          contentContainerStyle={[
-            styles.list,
-            { paddingHorizontal: horizontal, paddingBottom: bottom }
-          ]}
+          style={viewportStyle}
+          contentContainerStyle={[styles.list, contentStyle, { paddingBottom: bottom }]}
         />
       )}
     </SpaceScreen>

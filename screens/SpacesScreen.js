@@ -61,7 +61,7 @@ export default function SpacesScreen({ navigation }) {
         footer={
           <View style={styles.note}>
             <Icon name={PRIVATE_ICON_NAME} size={16} color="gradientText" />
-            <AppText variant="subtitle" color="gradientText" style={styles.noteText}>
+            <AppText variant="subtitle" color="gradientText" isControlLabel style={styles.noteText}>
               {t('spaces.privateNote')}
             </AppText>
           </View>
@@ -75,7 +75,7 @@ export default function SpacesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  topMargin: { height: 14 },
+  topMargin: { height: 6 },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ const GRADIENT = ['gradientStart', 'gradientEnd'];
 const BACKGROUNDS_BY_TEXT_TOKEN = {
   text: [...SURFACES, ...GRADIENT],
   gradientText: [...SURFACES, ...GRADIENT],
+  gradientAccent: ['background', 'gradientEnd'],
   secondaryText: SURFACES,
   accent: SURFACES,
   danger: ['background', 'surface'],
@@ -36,6 +37,17 @@ test.each(THEMES)('all text reaches a contrast of 4.5 in %s', (_name, theme) => 
   );
   expect(lowContrastPairs).toEqual([]);
 });
+
+test.each(THEMES)(
+  'a white status bar reaches a contrast of 4.5 over the scrim in %s',
+  (_name, theme) => {
+    const scrim = tinycolor(theme.scrim);
+    const contrasts = GRADIENT.map((token) =>
+      tinycolor.readability('white', tinycolor.mix(theme[token], scrim, scrim.getAlpha() * 100))
+    );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  }
+);
 
 test.each(MONOGRAM_COLORS)('a monogram reaches a contrast of 4.5 on %s', (color) => {
   expect(tinycolor.readability(MONOGRAM_TEXT_COLOR, color)).toBeGreaterThanOrEqual(MIN_CONTRAST);

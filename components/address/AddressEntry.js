@@ -2,8 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { BROWSER_LAYERS, RADII } from '../../constants/Tokens';
+import { BROWSER_LAYERS, FIELD_HEIGHT, RADII } from '../../constants/Tokens';
 import useAddressSubmit from '../../hooks/browser/useAddressSubmit';
+import useCardViewport from '../../hooks/useCardViewport';
 import useContentInsets from '../../hooks/useContentInsets';
 import useRuntime from '../../hooks/useRuntime';
 import useSpringValue from '../../hooks/useSpringValue';
@@ -14,6 +15,7 @@ import Backdrop from '../common/Backdrop';
 import CancelButton from '../common/CancelButton';
 import KeyboardSpacer from '../common/KeyboardSpacer';
 import TextField from '../common/TextField';
+import ToastClearance from '../common/ToastClearance';
 import SpaceBadge from '../spaces/SpaceBadge';
 import SuggestionList from './SuggestionList';
 
@@ -28,7 +30,8 @@ export default function AddressEntry({ space, onEditFavorites, onClose }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { pagePool } = useRuntime();
-  const { top, horizontal } = useContentInsets();
+  const { top, horizontal, isLandscape } = useContentInsets();
+  const { viewportStyle, contentStyle } = useCardViewport();
   const { submitText, submitSuggestion } = useAddressSubmit();
   const [initialText] = useState(() => getEditableUrl(pagePool.getVisibleSession()));
   const [text, setText] = useState(initialText);
@@ -41,17 +44,25 @@ export default function AddressEntry({ space, onEditFavorites, onClose }) {
     <Animated.View
       aria-modal
       onAccessibilityEscape={onClose}
-      style={[styles.entry, { paddingTop: top }, fadeStyle]}
+      style={[styles.entry, { paddingTop: isLandscape ? 0 : top }, fadeStyle]}
     >
+      <ToastClearance height={FIELD_HEIGHT} />
       <Backdrop texture={space.texture} gradientHeight={190} />
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="always"
         onLayout={() => query && scrollViewRef.current.scrollToEnd({ animated: false })}
         onContentSizeChange={() => query && scrollViewRef.current.scrollToEnd({ animated: false })}
-        contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
+        style={viewportStyle}
+        contentContainerStyle={[styles.content, contentStyle]}
       >
-        {query === '' && <StartContent space={space} onEditFavorites={onEditFavorites} />}
+        {query === '' && (
+          <StartContent
+            space={space}
+            hasHints={initialText === ''}
+            onEditFavorites={onEditFavorites}
+          />
+        )}
         <SuggestionList
           spaceId={space.id}
           query={query}

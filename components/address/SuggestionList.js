@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SEARCH_ENGINES } from '../../constants/SettingOptions';
 import { RADII } from '../../constants/Tokens';
 import useSuggestions from '../../hooks/browser/useSuggestions';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import useBrowserStore from '../../hooks/useBrowserStore';
 import useTheme from '../../hooks/useTheme';
 import { parseAddressInput } from '../../libs/domain/AddressInput';
@@ -33,7 +34,11 @@ function SuggestionKind({ kind }) {
 }
 
 function SuggestionRow({ spaceId, suggestion, query, onPress }) {
+  const { t } = useTranslation();
+  const { isStacked } = useRowMetrics();
   const host = getDisplayHost(suggestion.url);
+  // Large text leaves no room for the chip beside the title.
+  const isChipHidden = isStacked && suggestion.kind === 'tab';
   const segments = splitByMatch(suggestion.title || host, query);
   return (
     <ListRow
@@ -42,9 +47,10 @@ function SuggestionRow({ spaceId, suggestion, query, onPress }) {
           {text}
         </AppText>
       ))}
-      subtitle={host}
+      subtitle={isChipHidden ? t('address.switchToTab') : host}
+      subtitleEllipsizeMode="head"
       leading={<Favicon spaceId={spaceId} url={suggestion.url} />}
-      trailing={<SuggestionKind kind={suggestion.kind} />}
+      trailing={!isChipHidden && <SuggestionKind kind={suggestion.kind} />}
       onPress={() => onPress(suggestion)}
     />
   );

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { BROWSER_LAYERS } from '../../constants/Tokens';
+import { BROWSER_LAYERS, MIN_TOUCH_SIZE } from '../../constants/Tokens';
 import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
 import { useIsBarCollapsed, useShownSession } from '../../hooks/browser/usePageStatus';
 import useSpringValue from '../../hooks/useSpringValue';
 import ThemeProvider from '../common/ThemeProvider';
+import ToastClearance from '../common/ToastClearance';
 import Pill from './Pill';
 import SpaceControls from './SpaceControls';
 
@@ -25,6 +26,7 @@ export default function BottomBar({ currentSpace, nearbySpaces, gesture, ...call
 
   return (
     <>
+      <ToastClearance height={isCollapsed ? MIN_TOUCH_SIZE : controlsHeight} />
       <Animated.View
         aria-hidden={isCollapsed}
         pointerEvents={isCollapsed ? 'none' : 'auto'}

@@ -1,25 +1,28 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BROWSER_LAYERS, RADII, SHADOWS } from '../../constants/Tokens';
 import useBrowserLayout from '../../hooks/browser/useBrowserLayout';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useContentInsets from '../../hooks/useContentInsets';
-import useDeviceSettings from '../../hooks/useDeviceSettings';
 import useRuntime from '../../hooks/useRuntime';
 import useTheme from '../../hooks/useTheme';
 import GroupedItem from '../common/GroupedItem';
 import IconBadge from '../common/IconBadge';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
+import ToastClearance from '../common/ToastClearance';
+
+const BAR_GAP = 10;
 
 /** Shows the latest download of `space`: running, failed, or waiting for the share sheet. */
 export default function DownloadBanner({ space }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { downloadList } = useRuntime();
-  const { announce } = useDeviceSettings();
-  const { barHeight } = useBrowserLayout();
+  const { barHeight, controlsHeight } = useBrowserLayout();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const { horizontal } = useContentInsets();
   const download = useStore(downloadList, ({ downloads }) =>
     downloads.findLast(
@@ -28,9 +31,7 @@ export default function DownloadBanner({ space }) {
   );
   const stateText = download && t(`download.state.${download.state}`);
 
-  useEffect(() => {
-    if (stateText) announce(stateText);
-  }, [announce, stateText]);
+  useAnnouncement(stateText);
 
   if (!download) return null;
   const isFailed = download.state === 'failed';
@@ -45,7 +46,11 @@ export default function DownloadBanner({ space }) {
   const spinner = <ActivityIndicator color={theme.accent} style={styles.spinner} />;
 
   return (
-    <View style={[styles.banner, { bottom: barHeight + 10, left: horizontal, right: horizontal }]}>
+    <View
+      onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+      style={[styles.banner, { bottom: barHeight + BAR_GAP, left: horizontal, right: horizontal }]}
+    >
+      <ToastClearance height={controlsHeight + BAR_GAP + bannerHeight} />
       <GroupedItem isFirst isLast>
         <ListRow
           title={download.fileName || t('download.unnamedFile')}

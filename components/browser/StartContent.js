@@ -6,10 +6,16 @@ import FavoritesSection from '../favorites/FavoritesSection';
 
 const PRIVATE_FACT_ICON_NAMES = { history: 'time', logins: 'key', erased: 'flame' };
 
-/** What a space offers before a page is chosen: its favorites, or what Private means. */
-export default function StartContent({ space, onEditFavorites }) {
+/**
+ * What a space offers before a page is chosen: its favorites, or what Private means. Without
+ * `hasHints` it shows only existing favorites.
+ */
+export default function StartContent({ space, hasHints = true, onEditFavorites }) {
   const { t } = useTranslation();
-  if (!space.isPrivate) return <FavoritesSection spaceId={space.id} onEdit={onEditFavorites} />;
+  if (!space.isPrivate) {
+    return <FavoritesSection spaceId={space.id} hasHints={hasHints} onEdit={onEditFavorites} />;
+  }
+  if (!hasHints) return null;
 
   return (
     <ListGroup>
@@ -19,7 +25,7 @@ export default function StartContent({ space, onEditFavorites }) {
           title={t(`privateFact.${fact}.title`)}
           subtitle={t(`privateFact.${fact}.message`)}
           leading={<IconBadge iconName={iconName} />}
-          lineCount={3}
+          isMultiline
         />
       ))}
     </ListGroup>

@@ -34,6 +34,6 @@ export default function StartPanel({ space, onEditFavorites }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: 24 },
   header: { gap: 16, paddingHorizontal: 4, paddingBottom: 44 },
-  landscapeHeader: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingBottom: 12 },
+  landscapeHeader: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   name: { flexShrink: 1 }
 });

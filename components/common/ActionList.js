@@ -25,7 +25,7 @@ export default function ActionList({ actions, separatorInset = 50 }) {
           key={action.key ?? action.label}
           title={action.label}
           titleColor={action.isDestructive ? 'danger' : 'text'}
-          lineCount={2}
+          isMultiline
           value={action.value}
           leading={
             action.iconName ? (

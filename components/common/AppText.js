@@ -23,6 +23,7 @@ export default function AppText({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={isControlLabel ? MAX_FONT_SCALES.control : maxFontScale}
       style={[styles[variant], weight && systemWeights[weight], { color: theme[color] }, style]}
       {...textProps}

@@ -10,11 +10,12 @@ const VARIANT_TOKENS = {
   destructive: { background: 'danger', text: 'onAccent' },
   surface: { background: 'surface', text: 'text' },
   header: { background: 'surface', text: 'accent' },
-  plain: { text: 'accent' }
+  plain: { text: 'accent' },
+  onGradient: { text: 'gradientAccent' }
 };
-const COMPACT_VARIANTS = ['header', 'plain'];
+const COMPACT_VARIANTS = ['header', 'plain', 'onGradient'];
 
-/** A capsule button. The `header` and `plain` variants are compact. */
+/** A capsule button. `onGradient` is a text button for the gradient's trailing edge. */
 export default function Button({ label, variant = 'primary', style, ...pressableProps }) {
   const theme = useTheme();
   const tokens = VARIANT_TOKENS[variant];

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { usePresentedSheet } from '../../hooks/useSheets';
 import AppText from './AppText';
 import Button from './Button';
@@ -13,12 +14,18 @@ import Sheet from './Sheet';
 export default function ChoiceSheet({ title, message, iconName, choices = [] }) {
   const { t } = useTranslation();
   const { closeSheet } = usePresentedSheet();
+  useAnnouncement(title);
   const isDestructive = choices.some((choice) => choice.variant === 'destructive');
   const buttons = choices.length > 0 ? choices : [{ label: t('common.ok') }];
   return (
     <Sheet>
       <View style={styles.question}>
-        <IconBadge iconName={iconName} size={56} color={isDestructive ? 'danger' : 'accent'} />
+        <IconBadge
+          iconName={iconName}
+          size={56}
+          color={isDestructive ? 'danger' : 'accent'}
+          background={isDestructive ? 'surface' : 'fill'}
+        />
         <AppText variant="heading" style={[styles.text, styles.title]}>
           {title}
         </AppText>

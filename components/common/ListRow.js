@@ -12,6 +12,7 @@ import Icon from './Icon';
 export default function ListRow({
   title,
   subtitle,
+  subtitleEllipsizeMode,
   label,
   leading,
   value,
@@ -19,13 +20,14 @@ export default function ListRow({
   trailingIconName,
   control,
   titleColor = 'text',
-  lineCount = 1,
+  isMultiline = false,
   isHighlighted = false,
   onPress,
   style,
   ...pressableProps
 }) {
   const theme = useTheme();
+  const lineCount = isMultiline ? undefined : 1;
   return (
     <View style={[styles.row, { backgroundColor: isHighlighted ? theme.fill : theme.surface }]}>
       <Pressable
@@ -50,7 +52,12 @@ export default function ListRow({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="subtitle" color="secondaryText" numberOfLines={lineCount}>
+            <AppText
+              variant="subtitle"
+              color="secondaryText"
+              numberOfLines={lineCount}
+              ellipsizeMode={subtitleEllipsizeMode}
+            >
               {subtitle}
             </AppText>
           ) : null}
@@ -61,7 +68,13 @@ export default function ListRow({
           </AppText>
         )}
         {trailing}
-        {trailingIconName && <Icon name={trailingIconName} size={18} color="secondaryText" />}
+        {trailingIconName && (
+          <Icon
+            name={trailingIconName}
+            size={18}
+            color={trailingIconName === 'checkmark' ? 'accent' : 'secondaryText'}
+          />
+        )}
       </Pressable>
       {control && <View style={styles.control}>{control}</View>}
     </View>

@@ -24,7 +24,7 @@ export default function MessagePanel({
         {title}
       </AppText>
       {message && (
-        <AppText color="secondaryText" style={styles.text}>
+        <AppText color="gradientText" style={styles.text}>
           {message}
         </AppText>
       )}

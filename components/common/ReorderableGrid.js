@@ -36,4 +36,4 @@ export default function ReorderableGrid({ header, footer, ...gridProps }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: 16 } });
+const styles = StyleSheet.create({ content: { paddingTop: 8, paddingBottom: 16 } });

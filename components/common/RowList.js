@@ -2,10 +2,9 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { RADII } from '../../constants/Tokens';
 import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import { SwipeGroupContext, createSwipeGroup } from '../../hooks/lists/useRowSwipe';
-import useContentInsets from '../../hooks/useContentInsets';
+import useCardViewport from '../../hooks/useCardViewport';
 import { useSpringConfig } from '../../hooks/useDeviceSettings';
 import { getRowOffsets, getTopRowIndex } from '../../libs/domain/RowLayout';
 
@@ -18,7 +17,7 @@ const TRANSITION_DURATION_MS = 220;
  * for. It opens scrolled to the row with `initialRowKey`, and rows spring to a new position.
  */
 export default function RowList({ rows, renderRow, initialRowKey, testID }) {
-  const { horizontal, isLandscape } = useContentInsets();
+  const { viewportStyle, contentStyle } = useCardViewport();
   const { heightsByType } = useRowMetrics();
   const { reduceMotion } = useSpringConfig();
   const frameHeight = useSafeAreaFrame().height;
@@ -50,12 +49,9 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
     });
   }
 
-  // Portrait clips the cards with their own corner radius. In landscape the wide margins scroll too.
-  const margin = isLandscape ? 0 : horizontal;
-
   return (
     <SwipeGroupContext value={swipeGroup}>
-      <View style={[styles.container, { marginHorizontal: margin }]}>
+      <View style={[styles.container, viewportStyle]}>
         <Animated.FlatList
           ref={listRef}
           testID={testID}
@@ -77,7 +73,7 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
           keyboardShouldPersistTaps="handled"
           onLayout={centerTargetRow}
           onScrollBeginDrag={() => swipeGroup.setSwipedRow(null)}
-          contentContainerStyle={[styles.content, { paddingHorizontal: horizontal - margin }]}
+          contentContainerStyle={[styles.content, contentStyle]}
         />
       </View>
     </SwipeGroupContext>
@@ -85,12 +81,6 @@ export default function RowList({ rows, renderRow, initialRowKey, testID }) {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    marginTop: 4,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADII.group,
-    borderTopRightRadius: RADII.group
-  },
+  container: { flex: 1, marginTop: 4, overflow: 'hidden' },
   content: { paddingBottom: 16 }
 });

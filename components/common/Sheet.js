@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet
   },
   header: { paddingHorizontal: SCREEN_MARGIN },
-  scrollView: { flexGrow: 0 },
-  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 }
+  scrollView: { flexGrow: 0, marginHorizontal: SCREEN_MARGIN, borderRadius: RADII.group },
+  content: { gap: 12, paddingBottom: 4 }
 });

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 
 /** The title of a sheet. With `leading` it is the compact header of an item, such as a page. */
 export default function SheetHeader({ title, message, leading, trailing }) {
   const isCompact = Boolean(leading);
+  useAnnouncement(title);
   return (
     <View style={[styles.header, !isCompact && styles.largeHeader]}>
       {leading}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { PresentedSheetContext, SheetsContext } from '../../hooks/useSheets';
+import { PresentedSheetContext, SheetOpenContext, SheetsContext } from '../../hooks/useSheets';
 import useToast from '../../hooks/useToast';
 import ActionSheet from './ActionSheet';
 import ChoiceSheet from './ChoiceSheet';
@@ -52,6 +52,7 @@ export default function SheetProvider({ children }) {
   const { hideToast } = useToast();
   const [sheets, setSheets] = useState([]);
   const [presenter] = useState(() => createPresenter(setSheets));
+  const isSheetOpen = sheets.some((sheet) => sheet.isOpen);
 
   const presenters = useMemo(() => {
     const showSheet = (Content, props) => {
@@ -82,12 +83,8 @@ export default function SheetProvider({ children }) {
 
   return (
     <SheetsContext value={presenters}>
-      <View
-        collapsable={false}
-        aria-hidden={sheets.some((sheet) => sheet.isOpen)}
-        style={styles.content}
-      >
-        {children}
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.content}>
+        <SheetOpenContext value={isSheetOpen}>{children}</SheetOpenContext>
       </View>
       {sheets.map((sheet) => (
         <PresentedSheetContext key={sheet.id} value={sheet}>

@@ -9,7 +9,7 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
     <ListRow
       role="switch"
       aria-checked={isOn}
-      lineCount={3}
+      isMultiline
       onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.indicator}>

@@ -1,24 +1,27 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SHADOWS } from '../../constants/Tokens';
 import useContentInsets from '../../hooks/useContentInsets';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useSpringValue from '../../hooks/useSpringValue';
 import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import PressableScale from './PressableScale';
 
-/** Keeps the toast above the browser bar and the screens' footers. */
-const FOOTER_CLEARANCE = 112;
-const LANDSCAPE_FOOTER_CLEARANCE = 68;
+const GAP = 8;
+
+/** Holds the `height` of the `ToastClearance` that applies. */
+export const ToastOffsetContext = createContext(0);
 
 /** The floating capsule that `ToastProvider` shows. */
 export default function Toast({ message: { message, actionLabel, onAction } }) {
   const theme = useTheme();
-  const { bottom, horizontal, isLandscape } = useContentInsets();
+  const { bottom, horizontal } = useContentInsets();
   const { keyboardHeight } = useDeviceSettings();
-  const clearance = isLandscape ? LANDSCAPE_FOOTER_CLEARANCE : FOOTER_CLEARANCE;
+  const offset = useSpringValue(useContext(ToastOffsetContext));
   const positionStyle = useAnimatedStyle(() => ({
-    marginBottom: Math.max(bottom + clearance, keyboardHeight.get() + LANDSCAPE_FOOTER_CLEARANCE)
+    marginBottom: Math.max(bottom, keyboardHeight.get() + GAP) + offset.get() + GAP
   }));
 
   return (

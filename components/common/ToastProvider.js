@@ -1,8 +1,9 @@
-import { useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import FlashMessage from 'react-native-flash-message';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import { ToastContext } from '../../hooks/useToast';
-import Toast from './Toast';
+import Toast, { ToastOffsetContext } from './Toast';
+import { ToastClearanceContext } from './ToastClearance';
 
 const MESSAGE_DURATION_MS = 2600;
 const ACTION_DURATION_MS = 5000;
@@ -12,6 +13,15 @@ const SCREEN_READER_DURATION_MS = 12000;
 export default function ToastProvider({ children }) {
   const { announce, isReduceMotionEnabled, isScreenReaderEnabled } = useDeviceSettings();
   const flashMessageRef = useRef(null);
+  const [clearances, setClearances] = useState(new Map());
+
+  const setClearance = useCallback((id, height) => {
+    setClearances((previousClearances) => {
+      const nextClearances = new Map(previousClearances).set(id, height);
+      if (height === null) nextClearances.delete(id);
+      return nextClearances;
+    });
+  }, []);
 
   const toastControls = useMemo(() => {
     const hideToast = () => flashMessageRef.current.showMessage(null);
@@ -33,14 +43,16 @@ export default function ToastProvider({ children }) {
 
   return (
     <ToastContext value={toastControls}>
-      {children}
-      <FlashMessage
-        ref={flashMessageRef}
-        position="bottom"
-        animated={!isReduceMotionEnabled}
-        canRegisterAsDefault={false}
-        MessageComponent={Toast}
-      />
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
+      <ToastOffsetContext value={[...clearances.values()].at(-1) ?? 0}>
+        <FlashMessage
+          ref={flashMessageRef}
+          position="bottom"
+          animated={!isReduceMotionEnabled}
+          canRegisterAsDefault={false}
+          MessageComponent={Toast}
+        />
+      </ToastOffsetContext>
     </ToastContext>
   );
 }

@@ -69,7 +69,7 @@ export default function FavoritesList({
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: horizontal }}
+      contentContainerStyle={{ paddingHorizontal: horizontal, paddingTop: 8 }}
     />
   );
 }

@@ -18,7 +18,7 @@ import TileGrid, { TILE_COLUMN_COUNT } from './TileGrid';
 const MAX_TILE_COUNT = 3 * TILE_COLUMN_COUNT;
 
 /** The first favorites and folders of a space. `onEdit(folderId?)` opens the Favorites screen. */
-export default function FavoritesSection({ spaceId, onEdit }) {
+export default function FavoritesSection({ spaceId, hasHints, onEdit }) {
   const { t } = useTranslation();
   const { folders, getFolderFavorites } = useFavoriteGroups(spaceId);
   const getFavoriteHandlers = useFavoriteActions();
@@ -26,6 +26,8 @@ export default function FavoritesSection({ spaceId, onEdit }) {
 
   const favorites = getFolderFavorites(null);
   const recordCount = favorites.length + folders.length;
+  if (recordCount === 0 && !hasHints) return null;
+
   // "Add" always takes one tile, and "Show all" another when the records do not fit.
   const isTruncated = recordCount > MAX_TILE_COUNT - 1;
   const visibleCount = isTruncated ? MAX_TILE_COUNT - 2 : recordCount;
@@ -39,7 +41,7 @@ export default function FavoritesSection({ spaceId, onEdit }) {
         <Button
           label={t('favorites.edit')}
           aria-label={t('favorites.editLabel')}
-          variant="plain"
+          variant="onGradient"
           onPress={() => onEdit()}
           style={styles.editButton}
         />
@@ -50,7 +52,7 @@ export default function FavoritesSection({ spaceId, onEdit }) {
             title={t('favorites.addLabel')}
             subtitle={t('favorites.startHint')}
             label={t('favorites.addLabel')}
-            lineCount={3}
+            isMultiline
             leading={<IconBadge iconName="add" size={44} />}
             onPress={promptNewFavorite}
             style={styles.emptyRow}

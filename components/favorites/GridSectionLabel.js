@@ -9,5 +9,5 @@ export default function GridSectionLabel({ title, isVisible }) {
 
 const styles = StyleSheet.create({
   label: { paddingTop: 10, paddingBottom: 10 },
-  margin: { height: 18 }
+  margin: { height: 10 }
 });

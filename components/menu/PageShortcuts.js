@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../constants/Tokens';
 import usePageOpener from '../../hooks/browser/usePageOpener';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
 import useServices from '../../hooks/useServices';
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 5,
     padding: 4,
-    borderRadius: 18
+    borderRadius: RADII.group
   },
   label: { textAlign: 'center', fontWeight: '500' }
 });

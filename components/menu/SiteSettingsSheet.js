@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
 import { getSpaceName } from '../../libs/format/SpaceName';
 import { selectSiteSettings } from '../../libs/store/Selectors';
@@ -31,12 +32,14 @@ export default function SiteSettingsSheet({ space, host }) {
       <ListGroup separatorInset={16}>
         <ListRow
           title={t('siteSettings.textSize')}
-          lineCount={2}
+          isMultiline
           control={
-            <TextSizeStepper
-              percentage={settings.textSizePercentage}
-              onChange={(textSizePercentage) => changeSettings({ textSizePercentage })}
-            />
+            <View style={styles.stepper}>
+              <TextSizeStepper
+                percentage={settings.textSizePercentage}
+                onChange={(textSizePercentage) => changeSettings({ textSizePercentage })}
+              />
+            </View>
           }
         />
         <SwitchRow
@@ -58,3 +61,5 @@ export default function SiteSettingsSheet({ space, host }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ stepper: { paddingVertical: 10, paddingRight: 10 } });

@@ -35,5 +35,10 @@ export default function TextSizeStepper({ percentage, onChange }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  percentage: { minWidth: 64, textAlign: 'center', fontVariant: ['tabular-nums'] }
+  percentage: {
+    minWidth: 64,
+    paddingHorizontal: 6,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums']
+  }
 });

@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import usePageStatus from '../../hooks/browser/usePageStatus';
-import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { getDisplayHost } from '../../libs/domain/WebUrl';
 import Button from '../common/Button';
 import MessagePanel from '../common/MessagePanel';
@@ -22,14 +21,11 @@ const ICON_NAMES = {
 /** Explains `error`. `onLeave` is called for "Go back" when there is no page to go back to. */
 export default function LoadErrorPanel({ session, error, onLeave }) {
   const { t } = useTranslation();
-  const { announce } = useDeviceSettings();
   const hasPreviousPage = usePageStatus(session, (status) => status.url !== null);
   const isBlocking = error.kind === 'certificate';
   const title = t(`loadError.${error.kind}.title`);
 
-  useEffect(() => {
-    announce(title);
-  }, [announce, title]);
+  useAnnouncement(title);
 
   return (
     <MessagePanel

@@ -20,6 +20,7 @@ import PreviewHeader from './PreviewHeader';
 import WebPage from './WebPage';
 
 const PREVIEW_TOP_OFFSET = 44;
+const LANDSCAPE_PREVIEW_TOP_OFFSET = -6;
 const PREVIEW_STACK_OFFSET = 12;
 
 /**
@@ -57,7 +58,8 @@ function PageLayer({ session, previewDepth, isCovered }) {
   }
 
   const previewOffset =
-    (isLandscape ? 0 : PREVIEW_TOP_OFFSET) + PREVIEW_STACK_OFFSET * (previewDepth - 1);
+    (isLandscape ? LANDSCAPE_PREVIEW_TOP_OFFSET : PREVIEW_TOP_OFFSET) +
+    PREVIEW_STACK_OFFSET * (previewDepth - 1);
   const frameStyle = isPreview
     ? [styles.sheet, { top: stripHeight + previewOffset, backgroundColor: theme.background }]
     : { top: stripHeight, bottom: isBarCollapsed ? 0 : barHeight };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SEARCH_ENGINES } from '../../constants/SettingOptions';
+import useRowMetrics from '../../hooks/lists/useRowMetrics';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
 import useSheets from '../../hooks/useSheets';
 import IconBadge from '../common/IconBadge';
@@ -10,6 +11,8 @@ export default function SearchEngineRow() {
   const { updateSettings } = useActions();
   const { showActions } = useSheets();
   const selectedEngine = useBrowserStore((state) => state.settings.searchEngine);
+  const { isStacked } = useRowMetrics();
+  const engineName = SEARCH_ENGINES[selectedEngine].name;
 
   function showSearchEngines() {
     showActions({
@@ -25,8 +28,9 @@ export default function SearchEngineRow() {
   return (
     <ListRow
       title={t('settings.searchEngine')}
-      value={SEARCH_ENGINES[selectedEngine].name}
-      lineCount={3}
+      subtitle={isStacked ? engineName : undefined}
+      value={isStacked ? undefined : engineName}
+      isMultiline
       leading={<IconBadge iconName="search" />}
       trailingIconName="chevron-forward"
       onPress={showSearchEngines}

@@ -19,7 +19,7 @@ export default function SiteRuleRow({ host, space }) {
     <ListRow
       title={host}
       subtitle={t('siteRules.opensIn', { name: space.name })}
-      lineCount={3}
+      isMultiline
       leading={<SpaceBadge space={space} />}
       control={
         <IconButton

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/Limits';
 import { ROW_MIN_HEIGHT } from '../../constants/Tokens';
-import useContentInsets from '../../hooks/useContentInsets';
+import useCardViewport from '../../hooks/useCardViewport';
 import { countCharacters } from '../../libs/domain/Names';
 import AppText from '../common/AppText';
 import TextField from '../common/TextField';
@@ -15,7 +15,7 @@ const FIELD_MARGIN = 16;
 /** The scrolling name, color and icon of `draft` (`useSpaceDraft`), between `header` and `children`. */
 export default function SpaceForm({ draft, header, children }) {
   const { t } = useTranslation();
-  const { horizontal } = useContentInsets();
+  const { viewportStyle, contentStyle } = useCardViewport();
   const { fields, updateFields, nameErrorMessage, nameInputRef } = draft;
   const scrollViewRef = useRef(null);
   const layoutRef = useRef({ viewportHeight: 0, fieldBottom: 0, isFieldFocused: false });
@@ -36,7 +36,8 @@ export default function SpaceForm({ draft, header, children }) {
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
-      contentContainerStyle={[styles.content, { paddingHorizontal: horizontal }]}
+      style={viewportStyle}
+      contentContainerStyle={[styles.content, contentStyle]}
     >
       <View
         onLayout={({ nativeEvent }) => updateLayout({ fieldBottom: nativeEvent.layout.height })}

@@ -4,6 +4,7 @@ import { usePresentedSheet } from '../../hooks/useSheets';
 import { getSpaceName } from '../../libs/format/SpaceName';
 import { selectIsSpaceLocked, selectOpenTabs } from '../../libs/store/Selectors';
 import ActionList from '../common/ActionList';
+import IconBadge from '../common/IconBadge';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
@@ -29,6 +30,11 @@ function SpaceRow({ space, isSelected }) {
   );
 }
 
+/** Aligns an action's row with the rows of the spaces. */
+function addBadge({ iconName, ...action }) {
+  return { ...action, leading: <IconBadge iconName={iconName} /> };
+}
+
 /** Lists `spaces`, then optional `actions`. The sheet resolves with the chosen space's id. */
 export default function SpaceListSheet({ title, message, spaces, selectedSpaceId, actions }) {
   return (
@@ -38,7 +44,7 @@ export default function SpaceListSheet({ title, message, spaces, selectedSpaceId
           <SpaceRow key={space.id} space={space} isSelected={space.id === selectedSpaceId} />
         ))}
       </ListGroup>
-      {actions && <ActionList actions={actions} />}
+      {actions && <ActionList actions={actions.map(addBadge)} separatorInset={60} />}
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ export default function SpaceManagementRows({ space, colorHex, onReorder, onDele
         <SwitchRow
           title={t('spaceEditor.lock')}
           subtitle={t('spaceEditor.lockDetail')}
-          lineCount={3}
+          isMultiline
           leading={<IconBadge iconName="lock-closed" />}
           isOn={space.requiresAuthentication}
           onChange={changeLock}
@@ -31,7 +31,7 @@ export default function SpaceManagementRows({ space, colorHex, onReorder, onDele
         {!isLastSpace && (
           <ListRow
             title={t('spaceEditor.reorder')}
-            lineCount={3}
+            isMultiline
             leading={<IconBadge iconName="swap-vertical" />}
             trailingIconName="chevron-forward"
             onPress={onReorder}
@@ -42,7 +42,7 @@ export default function SpaceManagementRows({ space, colorHex, onReorder, onDele
         <ListRow
           title={t('spaceEditor.signOut')}
           titleColor="danger"
-          lineCount={3}
+          isMultiline
           leading={<IconBadge iconName="log-out-outline" color="danger" background="background" />}
           onPress={confirmSignOut}
         />
@@ -50,7 +50,7 @@ export default function SpaceManagementRows({ space, colorHex, onReorder, onDele
           title={t('spaceEditor.delete')}
           subtitle={isLastSpace ? t('spaceEditor.lastSpace') : undefined}
           titleColor={isLastSpace ? 'secondaryText' : 'danger'}
-          lineCount={3}
+          isMultiline
           leading={
             <IconBadge
               iconName="trash-outline"

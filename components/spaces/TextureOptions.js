@@ -38,7 +38,7 @@ export default function TextureOptions({ texture, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { padding: 0, marginHorizontal: -4, backgroundColor: 'transparent' },
+  grid: { padding: 0, backgroundColor: 'transparent' },
   ring: { alignSelf: 'stretch', marginBottom: 2 },
   sample: { height: 52, borderRadius: SAMPLE_RADIUS, overflow: 'hidden' }
 });

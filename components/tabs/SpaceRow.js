@@ -36,8 +36,8 @@ function SpaceIcon({ space }) {
 }
 
 /**
- * A scrolling capsule of every space and Private, centered on `selectedSpaceId`. Its last button
- * and the selected space call `onShowPicker`.
+ * A scrolling capsule of every space and Private, centered on `selectedSpaceId`. Its fixed last
+ * button and the selected space call `onShowPicker`.
  */
 export default function SpaceRow({ selectedSpaceId, onShowPicker }) {
   const { t } = useTranslation();
@@ -73,22 +73,28 @@ export default function SpaceRow({ selectedSpaceId, onShowPicker }) {
             onPress={() => (index === selectedIndex ? onShowPicker() : switchToSpace(space.id))}
           />
         ))}
-        <IconButton
-          iconName="chevron-up"
-          iconSize={18}
-          color="secondaryText"
-          label={t('tabSwitcher.allSpaces')}
-          onPress={onShowPicker}
-        />
       </ScrollView>
+      <IconButton
+        iconName="chevron-up"
+        iconSize={18}
+        color="secondaryText"
+        label={t('tabSwitcher.allSpaces')}
+        onPress={onShowPicker}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  capsule: { flexShrink: 1, borderRadius: RADII.capsule, boxShadow: SHADOWS.card },
+  capsule: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.capsule,
+    boxShadow: SHADOWS.card
+  },
   scrollView: { flexGrow: 0, borderRadius: BUTTON_HEIGHT / 2 },
-  content: { padding: PADDING },
+  content: { padding: PADDING, paddingRight: 0 },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

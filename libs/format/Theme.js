@@ -12,7 +12,7 @@ const LIGHT_NEUTRALS = {
   danger: '#C9252D',
   separator: 'rgba(23, 23, 28, 0.08)',
   grabber: 'rgba(23, 23, 28, 0.22)',
-  scrim: 'rgba(10, 10, 14, 0.42)',
+  scrim: 'rgba(10, 10, 14, 0.52)',
   toast: '#1E1E24',
   onToast: '#FFFFFF'
 };
@@ -92,6 +92,7 @@ function createTheme(colors) {
   return {
     ...colors,
     gradientText: mixUntilReadable(colors.secondaryText, colors.text, gradient),
+    gradientAccent: mixUntilReadable(colors.accent, colors.text, [colors.gradientEnd]),
     transparentBackground: tinycolor(colors.background).setAlpha(0).toRgbString()
   };
 }
