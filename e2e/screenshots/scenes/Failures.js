@@ -1,0 +1,53 @@
+const { getUrl } = require('../SampleContent');
+
+const ADDRESSES_BY_ERROR_KIND = {
+  certificate: getUrl('untrusted'),
+  dns: getUrl('missing'),
+  refused: 'plain.example.test',
+  redirectLoop: getUrl('lab', 'loop')
+};
+
+async function showLoadErrors({ app, capture, loadAddress, tap, waitForText }) {
+  for (const [kind, address] of Object.entries(ADDRESSES_BY_ERROR_KIND)) {
+    await loadAddress(address);
+    await waitForText(`loadError.${kind}.title`);
+    await capture(kind.toLowerCase());
+  }
+  await loadAddress('http://plain.example.test/');
+  await app.getWebPage('http://plain');
+  await capture('not-secure');
+  await loadAddress(getUrl('lab', '500'));
+  await app.getWebPage('/500');
+  await capture('server-error');
+  await loadAddress(getUrl('lab', 'apps'));
+  await (await app.getWebPage('/apps')).getByRole('link', { name: 'Send an email' }).click();
+  await capture('other-app');
+  await tap('common.cancel');
+  await app.setOffline(true);
+  await loadAddress(getUrl('seeds'));
+  await waitForText('loadError.offline.title');
+  await capture('offline');
+}
+
+async function showFailedWrites({ app, capture, loadAddress, openMenuItem, waitForText }) {
+  await app.getWebPage('fieldnotes');
+  await loadAddress(getUrl('lab', 'interrupted-download'));
+  await waitForText('download.state.failed');
+  await capture('download');
+  app.setCallFailing('storage.multiSet');
+  await openMenuItem('menu.pin');
+  await waitForText('notice.saveFailed');
+  await capture('save');
+}
+
+/** The History screen reads the time zone while it renders, so this makes its rendering throw. */
+async function showCrash({ capture, openMenuItem, page, waitForText }) {
+  await page.evaluate(() => delete Date.prototype.getTimezoneOffset);
+  await openMenuItem('menu.history');
+  await waitForText('startup.crashed.title');
+  await capture('screen');
+}
+
+const showLaunch = ({ capture }) => capture('launch');
+
+module.exports = { showLoadErrors, showFailedWrites, showCrash, showLaunch };
