@@ -4,11 +4,12 @@ const POLL_INTERVAL_MILLISECONDS = 50;
 const TIMEOUT_MILLISECONDS = 10000;
 
 /**
- * Scrolls to `offsetY` (in points, as onScroll reports it) once the page is tall enough, and holds
+ * Scrolls to `offsetY` (in CSS pixels) once the page is tall enough, and holds
  * it until the page has loaded. Posts 'scrollRestoreEnded' then, on user input, or on timeout.
  */
 export function buildScrollRestoreScript(offsetY) {
   return wrapScript(`
+    const top = ${Number(offsetY) || 0};
     const deadline = performance.now() + ${TIMEOUT_MILLISECONDS};
     const controller = new AbortController();
     const endRestore = () => {
@@ -17,8 +18,6 @@ export function buildScrollRestoreScript(offsetY) {
       sendMessage({ type: 'scrollRestoreEnded' });
     };
     const restoreOffset = () => {
-      // A page without a mobile layout is zoomed out, so a CSS pixel is less than a point.
-      const top = ${Number(offsetY) || 0} / visualViewport.scale;
       const maxTop = (document.scrollingElement?.scrollHeight ?? 0) - visualViewport.height;
       const isTallEnough = maxTop >= top - 1;
       const isLoaded = document.readyState === 'complete';
