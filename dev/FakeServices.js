@@ -63,7 +63,7 @@ export function createFakeServices(options = {}) {
       pickFile: async () => pickedFile && createPickedFile(pickedFile),
       shareTextFile: resolveCall
     },
-    sharing: { shareUrl: resolveCall },
+    sharing: { shareUrl: resolveCall, dismissShareSheet() {} },
     appIcon: { setAppIcon: resolveCall },
     authentication: { authenticate: async () => authenticationResult },
     storage: mockStorage

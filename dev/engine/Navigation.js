@@ -47,7 +47,7 @@ async function handleRequest(view, { request, redirectedRequestId }) {
     return ABORT;
   }
   view.reportStart(url);
-  if (view.htmlSource?.url.href === url) return fulfillHtmlSource(view);
+  if (view.htmlSource?.baseUrl === url) return fulfillHtmlSource(view);
 
   const isDesktop = view.props.desktopHosts?.includes(new URL(url).hostname.replace(/^www\./, ''));
   const userAgent = isDesktop ? DESKTOP_USER_AGENT : MOBILE_USER_AGENT;
@@ -74,8 +74,6 @@ function handleResponse(
     view.reportEnd();
     return ABORT;
   }
-  if (responseStatusCode >= 400)
-    view.emitEvent('onHttpError', { url, statusCode: responseStatusCode });
   view.answeredRequestId = requestId;
   if (responseStatusCode === 204) view.reportEnd();
   return CONTINUE;

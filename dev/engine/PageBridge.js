@@ -6,9 +6,6 @@ const BINDING_NAME = 'sendToPreviewEngine';
  */
 const BRIDGE_SCRIPT = `(() => {
   const sendEvent = (event) => window.${BINDING_NAME}?.(JSON.stringify(event));
-  window.ReactNativeWebView = {
-    postMessage: (data) => sendEvent({ type: 'message', data: String(data) })
-  };
   window.navigation?.addEventListener('navigate', (event) => {
     const { url } = event.destination;
     if (/^(https?|about|blob|data):/.test(url)) return;
@@ -20,23 +17,21 @@ const BRIDGE_SCRIPT = `(() => {
     document.fonts.add(new FontFace('-apple-system', 'local("Inter-' + name + '")', { weight }));
   }
   if (window !== top) return;
+  window.ReactNativeWebView = { postMessage: (data) => sendEvent({ type: 'message', data }) };
   addEventListener('scroll', () => {
-    const { scrollHeight } = document.scrollingElement;
-    sendEvent({ type: 'scroll', offsetY: scrollY, scrollHeight, viewportHeight: innerHeight });
+    const { pageTop, scale } = visualViewport;
+    sendEvent({ type: 'scroll', pageTop, scale, height: document.scrollingElement.scrollHeight });
   });
 })();`;
 
 const PAUSE_MEDIA_SCRIPT = `document.querySelectorAll('audio, video').forEach((media) => media.pause());`;
 
-/** Runs the injected scripts of `props` in the top frame, at document start and document end. */
-function buildUserScript({ injectedJavaScriptBeforeContentLoaded = '', injectedJavaScript = '' }) {
+/** Runs `injectedJavaScript` in the top frame, at document end. */
+function buildUserScript({ injectedJavaScript = '' }) {
   return `if (window === top) {
-    ${injectedJavaScriptBeforeContentLoaded}
-    ;{
-      const runAtDocumentEnd = () => { ${injectedJavaScript}\n};
-      if (document.readyState !== 'loading') runAtDocumentEnd();
-      else document.addEventListener('DOMContentLoaded', runAtDocumentEnd);
-    }
+    const runScript = () => { ${injectedJavaScript}\n};
+    if (document.readyState !== 'loading') runScript();
+    else document.addEventListener('DOMContentLoaded', runScript);
   }`;
 }
 
@@ -54,13 +49,12 @@ function forwardBridgeEvent(view, payload) {
   if (event.type === 'message') view.emitEvent('onMessage', { data: String(event.data) });
   if (event.type === 'appLink') view.requestPolicy(String(event.url), event.isTopFrame === true);
   if (event.type === 'scroll') {
-    const { width } = view.size;
+    // UIScrollView measures in points: CSS pixels times the zoom scale.
     view.emitEvent('onScroll', {
-      contentOffset: { x: 0, y: Number(event.offsetY) },
-      contentInset: { top: 0, right: 0, bottom: 0, left: 0 },
-      contentSize: { width, height: Number(event.scrollHeight) },
-      layoutMeasurement: { width, height: Number(event.viewportHeight) },
-      zoomScale: 1
+      contentOffset: { x: 0, y: event.pageTop * event.scale },
+      contentSize: { width: view.size.width, height: event.height * event.scale },
+      layoutMeasurement: view.size,
+      zoomScale: Number(event.scale)
     });
   }
 }

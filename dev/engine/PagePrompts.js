@@ -27,7 +27,6 @@ async function saveDownload(view, download, downloads) {
     view.emitEvent('onDownload', { downloadIdentifier, state, fileName, ...fields });
   const cancelDownload = () => download.cancel().catch(() => {});
 
-  if (!view.state.loading) view.reportStart(download.url());
   emitState('started');
   view.reportEnd();
   view.page.once('close', cancelDownload);

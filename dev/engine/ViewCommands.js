@@ -1,12 +1,10 @@
-/** Stands for about:blank as the base URL of an `html` source, since only requests can be fulfilled. */
-const BLANK_BASE_URL = 'https://blank.invalid/';
-
 /** Unlike `page.evaluate`, this is not a user gesture, so the pop-up blocker stays in effect. */
 function evaluateScript(view, expression) {
   return view.sendProtocol('Runtime.evaluate', { expression });
 }
 
 function loadUrl(view, url) {
+  view.navigationType = 'other';
   return view.sendProtocol('Page.navigate', { url });
 }
 
@@ -22,8 +20,8 @@ async function traverseHistory(view, offset) {
 const VIEW_COMMANDS = {
   loadUrl,
   loadSource(view, { uri, html, baseUrl }) {
-    view.htmlSource = html === undefined ? null : { html, url: new URL(baseUrl || BLANK_BASE_URL) };
-    return loadUrl(view, uri ?? view.htmlSource.url.href);
+    view.htmlSource = html && { html, baseUrl };
+    return loadUrl(view, uri ?? baseUrl);
   },
   goBack: (view) => traverseHistory(view, -1),
   goForward: (view) => traverseHistory(view, 1),
@@ -47,4 +45,4 @@ const VIEW_COMMANDS = {
   pressKey: (view, key) => view.page.keyboard.press(key)
 };
 
-module.exports = { BLANK_BASE_URL, VIEW_COMMANDS };
+module.exports = { VIEW_COMMANDS };

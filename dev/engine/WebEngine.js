@@ -3,7 +3,7 @@ const { EngineView } = require('./EngineView');
 const { MOBILE_USER_AGENT, interceptNavigations } = require('./Navigation');
 const { handlePagePrompts } = require('./PagePrompts');
 
-const ADOPTION_TIMEOUT = 10000;
+const ADOPTION_TIMEOUT = 5000;
 
 /** Owns the views and their data stores. Finished downloads go into the `downloads` map. */
 async function createWebEngine({ browser, directory, contextOptions, downloads }) {

@@ -95,6 +95,38 @@
 .phone textarea {
   outline: none;
 }
+/* react-native-web draws a Material switch, as track, thumb and input, with inline styles. */
+.phone-app :has(> input[role='switch']) {
+  justify-content: center;
+  width: 51px !important;
+  height: 31px !important;
+}
+.phone-app :has(> input[role='switch']) > :nth-child(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+.phone-app :has(> input[role='switch']) > :nth-child(2) {
+  inset-inline-start: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: #fff !important;
+}
+.phone-app :has(> input[role='switch']:checked) > :nth-child(2) {
+  inset-inline-start: 22px;
+}
+/* react-native-web ignores ellipsizeMode="head". Left-to-right marks keep the character order. */
+:is([aria-label^='Address: '], [aria-label^='Show controls for ']) [dir]:last-child {
+  direction: rtl;
+  &::before,
+  &::after {
+    content: '\200e';
+  }
+}
+/* In react-native-web a disabled button's children take the pointer, even inside a hidden view. */
+.phone-app [aria-hidden='true'] [aria-disabled='true'] > * {
+  pointer-events: none;
+}
 .web-view {
   position: absolute;
   inset: 0;
@@ -162,7 +194,7 @@
   width: 140px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
+  backdrop-filter: blur(8px) grayscale(1) invert(1) contrast(9);
 }
 
 .keyboard {

@@ -4,7 +4,13 @@ import { createDevice, createPickedFile, observeCalls } from '../shared/Device';
 import { callEngine, waitForEngine } from './EngineClient';
 import { ENGINE_HOST, INITIAL_URL, LANGUAGE_TAGS, SCREEN } from './Options';
 import RemoteWebView from './RemoteWebView';
-import { showFilePicker, showShareSheet, showSystemDialog, useSystemState } from './SystemState';
+import {
+  dismissShareSheet,
+  showFilePicker,
+  showShareSheet,
+  showSystemDialog,
+  useSystemState
+} from './SystemState';
 
 const ICON_PREVIEWS = {
   icon1: require('../../assets/icons/icon1-preview.png'),
@@ -62,7 +68,7 @@ function createSystemServices(presets) {
         );
       }
     },
-    sharing: { shareUrl: (url) => showShareSheet(url) },
+    sharing: { shareUrl: (url) => showShareSheet(url), dismissShareSheet },
     appIcon: {
       async setAppIcon(name) {
         const title = 'You have changed the icon for “Facet”.';

@@ -23,8 +23,7 @@ const ENGINE_PROP_NAMES = [
   'popupIdentifier',
   'desktopHosts',
   'javaScriptEnabled',
-  'injectedJavaScript',
-  'injectedJavaScriptBeforeContentLoaded'
+  'injectedJavaScript'
 ];
 
 function measureElement({ offsetWidth, offsetHeight }) {
@@ -40,7 +39,7 @@ function createCommandSender(viewId) {
 
 /** Shows one page of the engine's Chromium, with the contract of the patched web view. */
 export default function RemoteWebView({ ref, ...props }) {
-  const { dispatchEvent, showLoadingOverlay, overlay } = useWebViewEvents(props);
+  const { dispatchEvent } = useWebViewEvents(props);
   const [viewId] = useState(() => crypto.randomUUID());
   const sendCommand = useMemo(() => createCommandSender(viewId), [viewId]);
   const surfaceRef = useRef(null);
@@ -80,32 +79,26 @@ export default function RemoteWebView({ ref, ...props }) {
     callEngine('updateView', viewId, JSON.parse(propsJson));
   }, [viewId, propsJson]);
   useEffect(() => {
+    if (props.isActive) return () => useSystemState.setState({ findText: null });
+  }, [props.isActive]);
+  useEffect(() => {
     if (sourceJson) sendCommand('loadSource', JSON.parse(sourceJson));
   }, [sendCommand, sourceJson]);
-  useImperativeHandle(ref, () => createCommandHandle(sendCommand, showLoadingOverlay), [
-    sendCommand,
-    showLoadingOverlay
-  ]);
+  useImperativeHandle(ref, () => createCommandHandle(sendCommand), [sendCommand]);
 
   return (
-    <View style={[styles.container, props.containerStyle]}>
-      <View style={[styles.container, styles.page, props.style]}>
-        <div
-          ref={surfaceRef}
-          className="web-view"
-          data-view-id={viewId}
-          tabIndex={-1}
-          {...createInputHandlers(sendCommand)}
-        >
-          <img ref={imageRef} alt="" />
-        </div>
-      </View>
-      {overlay}
+    <View style={styles.container}>
+      <div
+        ref={surfaceRef}
+        className="web-view"
+        data-view-id={viewId}
+        tabIndex={-1}
+        {...createInputHandlers(sendCommand)}
+      >
+        <img ref={imageRef} alt="" />
+      </div>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
-  page: { backgroundColor: 'white' }
-});
+const styles = StyleSheet.create({ container: { flex: 1, backgroundColor: 'white' } });

@@ -8,6 +8,8 @@ export const useSystemState = create(() => ({
   isDisconnected: false
 }));
 
+const SHARE_SHEET_TITLE = 'Share';
+
 let lastDialogId = 0;
 
 /**
@@ -44,7 +46,7 @@ export async function showFilePicker() {
 export async function showShareSheet(name, uri) {
   const buttons = uri ? { close: 'Close', save: 'Save to Files' } : { close: 'Close' };
   const { button } = await showSystemDialog({
-    title: 'Share',
+    title: SHARE_SHEET_TITLE,
     message: name,
     isSheet: true,
     buttons
@@ -52,4 +54,9 @@ export async function showShareSheet(name, uri) {
   if (button === 'save') {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();
   }
+}
+
+export function dismissShareSheet() {
+  const { dialogs } = useSystemState.getState();
+  dialogs.find(({ title }) => title === SHARE_SHEET_TITLE)?.closeDialog({ button: 'close' });
 }

@@ -11,7 +11,7 @@ const COMMAND_NAMES = [
 /** Builds the ref of the patched web view. As in the library, `reload` shows the loading overlay. */
 export function createCommandHandle(sendCommand, showLoadingOverlay) {
   const createCommand = (name) => (argument) => {
-    if (name === 'reload') showLoadingOverlay();
+    if (name === 'reload') showLoadingOverlay?.();
     sendCommand(name, argument);
   };
   return Object.fromEntries(COMMAND_NAMES.map((name) => [name, createCommand(name)]));

@@ -62,6 +62,10 @@ module.exports = {
         'What to pack for a winter walk',
         `<p>A companion to <a href="/">the coast path</a>.</p>${renderSections()}`
       ),
+    '/desktop': () => ({
+      ...renderArticle('Notes without a mobile layout', renderSections().repeat(3)),
+      hasMobileViewport: false
+    }),
     '/late': () =>
       renderArticle(
         'Notes that arrive late',

@@ -1,3 +1,4 @@
+const MOBILE_VIEWPORT = '<meta name="viewport" content="width=device-width, initial-scale=1">';
 const STYLES = `
   * { box-sizing: border-box; }
   body { margin: 0; background: #f6f7f9; color: #1b1c20; font: 16px/1.45 -apple-system, Inter, sans-serif; }
@@ -33,12 +34,12 @@ function renderFavicon({ name, color }) {
 }
 
 /** `body` and `script` are trusted markup. A site with its own `styles` gets no header. */
-function renderPage(site, { title, body, script = '' }) {
+function renderPage(site, { title, body, script = '', hasMobileViewport = true }) {
   const header = `<header><img src="/favicon.svg" alt="">${site.name}</header>`;
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+${hasMobileViewport ? MOBILE_VIEWPORT : ''}
 <title>${escapeHtml(title)}</title>
 <link rel="icon" href="/favicon.svg" type="image/svg+xml">
 <style>:root { --accent: ${site.color}; } ${STYLES} ${site.styles ?? ''}</style>

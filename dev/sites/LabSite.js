@@ -114,6 +114,7 @@ module.exports = {
     '/app/calendar': renderSinglePageApp,
     '/slow': () =>
       sleep(SLOW_RESPONSE_DELAY, createPage('Slow page', '<p>Finally.</p>'), { ref: false }),
+    '/stalled': () => new Promise(() => {}),
     '/redirect': () => redirectTo('https://wiki.example.test/'),
     '/interrupted-download': () => ({
       ...createAttachment('archive.zip', 'x'.repeat(4096)),

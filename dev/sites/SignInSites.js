@@ -30,6 +30,13 @@ const shopSite = {
       title: 'Offers – Shop',
       body: '<h1>Offers</h1><p role="status"></p>',
       script: `showStatus(window.open('${PROVIDER_ORIGIN}/') ? 'Pop-up opened' : 'Pop-up blocked');`
+    }),
+    '/persistent': () => ({
+      title: 'More offers – Shop',
+      body: '<h1 style="height: 3000px">More offers</h1>',
+      script: `setInterval(() => {
+        fetch('/attempt?' + (window.open('${PROVIDER_ORIGIN}/') ? 'opened' : 'blocked'));
+      }, 100);`
     })
   }
 };
