@@ -75,6 +75,13 @@ test('locking closes an open sheet', async () => {
   expect(screen.queryByText('News', INCLUDING_HIDDEN)).toBeNull();
 });
 
+test("locking closes the system's share sheet", async () => {
+  const app = await renderUnlockedSpace();
+  await pressMenuItem('Share');
+  await app.setAppState('background');
+  expect(app.getCalls('sharing.dismissShareSheet')).toHaveLength(1);
+});
+
 test('a cover hides an unlocked space from the app switcher', async () => {
   const app = await renderUnlockedSpace();
   await app.setAppState('inactive');
