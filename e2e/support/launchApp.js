@@ -74,6 +74,7 @@ async function launchApp({
 
   const getCalls = (name) =>
     calls.filter((call) => call.name === name).map((call) => call.parameters);
+  const getSurface = (viewId) => page.locator(`[data-view-id="${viewId}"]`);
   const callControl = (name, value) =>
     page.evaluate((call) => globalThis.previewControls[call.name](call.value), { name, value });
   const setPresets = (changes) => callControl('setPresets', Object.assign(presets, changes));
@@ -136,7 +137,7 @@ async function launchApp({
 
   async function pressElement(locator, isLongPress) {
     const view = engine.listViews().find((item) => item.page === locator.page());
-    await pressWebElement(page.locator(`[data-view-id="${view.viewId}"]`), locator, isLongPress);
+    await pressWebElement(getSurface(view.viewId), locator, isLongPress);
   }
 
   const app = {
@@ -155,15 +156,19 @@ async function launchApp({
           text: Buffer.from(base64, 'base64').toString()
         })),
     listDownloads: () => [...engine.files.downloads.keys()],
+    listFavicons: engine.files.favicons.listKeys,
     stateDirectory,
     setCallFailing: (name, isFailing = true) =>
       failingCallNames[isFailing ? 'add' : 'delete'](name),
 
     getWebPage: async (url) => (await waitForActiveView(url)).page,
     listWebViews: () =>
-      engine
-        .listViews()
-        .map(({ props, state, page: webPage }) => ({ props, url: state.url, webPage })),
+      engine.listViews().map(({ viewId, props, state, page: webPage }) => ({
+        props,
+        url: state.url,
+        webPage,
+        surface: getSurface(viewId)
+      })),
     getLiveViewCount: () => engine.listViews().length,
     terminateWebProcess: async () =>
       (await waitForActiveView()).emitEvent('onContentProcessDidTerminate'),
