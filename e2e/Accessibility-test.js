@@ -38,7 +38,7 @@ function findControlFaults(minSize) {
 }
 
 /** Opens the menu, and resolves with each distinct offset of its sheet on the way to rest. */
-async function recordSheetOffsets({ capture, page, tap }) {
+async function recordSheetOffsets({ page, tap, waitForIdle }) {
   const offsets = await page.evaluateHandle(() => {
     const values = new Set();
     new MutationObserver(() => {
@@ -48,7 +48,7 @@ async function recordSheetOffsets({ capture, page, tap }) {
     return values;
   });
   await tap('bar.menu');
-  await capture();
+  await waitForIdle();
   return offsets.evaluate((values) => [...values]);
 }
 
@@ -71,7 +71,7 @@ async function readCenterPixel(page) {
 async function launchDriver(launchApp, options) {
   const app = await launchApp({ records: buildOrdinaryRecords(), ...options });
   await app.getWebPage('fieldnotes');
-  return createDriver(app, { onCapture() {} });
+  return createDriver(app);
 }
 
 test.describe('every control has a role, a name and a 44 pt target', () => {
@@ -115,12 +115,12 @@ for (const [spaceName, colorScheme] of [
   test(`a loading page is dark in ${spaceName}, in ${colorScheme} appearance`, async ({
     launchApp
   }) => {
-    const { capture, findButton, loadAddress, page, tap } = await launchDriver(launchApp, {
+    const { findButton, loadAddress, page, tap, waitForIdle } = await launchDriver(launchApp, {
       colorScheme
     });
     await tap('bar.space');
     await findButton(new RegExp(`^${spaceName}`)).click();
-    await capture();
+    await waitForIdle();
     await loadAddress(getUrl('lab', 'slow'), 'address.placeholder');
     await page.getByRole('progressbar').waitFor();
     expect(Math.max(...(await readCenterPixel(page)))).toBeLessThan(MAX_DARK_CHANNEL_VALUE);
@@ -128,8 +128,8 @@ for (const [spaceName, colorScheme] of [
 }
 
 test.describe('a toast covers no control', () => {
-  async function expectToastAbove({ capture, page }, control) {
-    await capture();
+  async function expectToastAbove({ page, waitForIdle }, control) {
+    await waitForIdle();
     const toastBox = await page.getByRole('alert').boundingBox();
     const gap = (await control.boundingBox()).y - (toastBox.y + toastBox.height);
     expect(gap).toBeGreaterThan(0);

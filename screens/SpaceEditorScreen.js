@@ -17,14 +17,14 @@ import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
 import useContentInsets from '../hooks/useContentInsets';
 import useSheets from '../hooks/useSheets';
 import useToast from '../hooks/useToast';
-import { getUnusedColor } from '../libs/domain/Spaces';
+import { getDistinctColor } from '../libs/format/Theme';
 import { selectIsSpaceLocked, selectSpace } from '../libs/store/Selectors';
 
 function buildDefaultFields(spaces) {
   return {
     name: '',
     iconName: SPACE_ICON_NAMES.find((name) => spaces.every((space) => space.iconName !== name)),
-    colorHex: getUnusedColor(spaces),
+    colorHex: getDistinctColor(spaces.map((space) => space.colorHex)),
     texture: SPACE_TEXTURES[0]
   };
 }

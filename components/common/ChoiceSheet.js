@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useContentInsets from '../../hooks/useContentInsets';
 import { usePresentedSheet } from '../../hooks/useSheets';
 import AppText from './AppText';
 import Button from './Button';
@@ -14,6 +15,7 @@ import Sheet from './Sheet';
 export default function ChoiceSheet({ title, message, iconName, choices = [] }) {
   const { t } = useTranslation();
   const { closeSheet } = usePresentedSheet();
+  const { isLandscape } = useContentInsets();
   useAnnouncement(title);
   const isDestructive = choices.some((choice) => choice.variant === 'destructive');
   const buttons = choices.length > 0 ? choices : [{ label: t('common.ok') }];
@@ -33,9 +35,15 @@ export default function ChoiceSheet({ title, message, iconName, choices = [] }) 
           {message}
         </AppText>
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
         {buttons.map(({ label, value, variant }) => (
-          <Button key={label} label={label} variant={variant} onPress={() => closeSheet(value)} />
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            onPress={() => closeSheet(value)}
+            style={isLandscape && styles.landscapeButton}
+          />
         ))}
       </View>
     </Sheet>
@@ -46,5 +54,7 @@ const styles = StyleSheet.create({
   question: { alignItems: 'center', gap: 6, padding: 10 },
   text: { textAlign: 'center', maxWidth: '100%' },
   title: { marginTop: 8 },
-  buttons: { gap: 8 }
+  buttons: { gap: 8 },
+  landscapeButtons: { flexDirection: 'row-reverse' },
+  landscapeButton: { flex: 1 }
 });

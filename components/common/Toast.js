@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SHADOWS } from '../../constants/Tokens';
 import useContentInsets from '../../hooks/useContentInsets';
@@ -14,8 +14,8 @@ const GAP = 8;
 /** Holds the `height` of the `ToastClearance` that applies. */
 export const ToastOffsetContext = createContext(0);
 
-/** The floating capsule that `ToastProvider` shows. */
-export default function Toast({ message: { message, actionLabel, onAction } }) {
+/** The floating capsule that `ToastProvider` shows. A tap on its message dismisses it. */
+export default function Toast({ message: { message, actionLabel, onAction, onDismiss } }) {
   const theme = useTheme();
   const { bottom, horizontal } = useContentInsets();
   const { keyboardHeight } = useDeviceSettings();
@@ -32,11 +32,11 @@ export default function Toast({ message: { message, actionLabel, onAction } }) {
         positionStyle
       ]}
     >
-      <View role="alert" style={styles.message}>
+      <Pressable role="alert" accessible={false} onPress={onDismiss} style={styles.message}>
         <AppText color="onToast" numberOfLines={3} isControlLabel style={styles.text}>
           {message}
         </AppText>
-      </View>
+      </Pressable>
       {actionLabel && (
         <PressableScale label={actionLabel} onPress={onAction} style={styles.action}>
           <AppText color="onToast" weight="bold" isControlLabel style={styles.text}>

@@ -32,6 +32,7 @@ export default function ToastProvider({ children }) {
         message,
         actionLabel,
         duration: actionLabel ? actionDuration : MESSAGE_DURATION_MS,
+        onDismiss: hideToast,
         onAction: () => {
           hideToast();
           onAction();

@@ -91,9 +91,10 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: 72,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 5,
-    padding: 4,
+    paddingHorizontal: 4,
+    paddingTop: 13,
+    paddingBottom: 10,
     borderRadius: RADII.group
   },
   label: { textAlign: 'center', fontWeight: '500' }

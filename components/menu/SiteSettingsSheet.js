@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/Tokens';
 import useBrowserStore, { useActions } from '../../hooks/useBrowserStore';
 import { getSpaceName } from '../../libs/format/SpaceName';
 import { selectSiteSettings } from '../../libs/store/Selectors';
+import AppText from '../common/AppText';
 import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import SheetHeader from '../common/SheetHeader';
 import SwitchRow from '../common/SwitchRow';
@@ -30,18 +31,13 @@ export default function SiteSettingsSheet({ space, host }) {
       }
     >
       <ListGroup separatorInset={16}>
-        <ListRow
-          title={t('siteSettings.textSize')}
-          isMultiline
-          control={
-            <View style={styles.stepper}>
-              <TextSizeStepper
-                percentage={settings.textSizePercentage}
-                onChange={(textSizePercentage) => changeSettings({ textSizePercentage })}
-              />
-            </View>
-          }
-        />
+        <View style={styles.textSizeRow}>
+          <AppText>{t('siteSettings.textSize')}</AppText>
+          <TextSizeStepper
+            percentage={settings.textSizePercentage}
+            onChange={(textSizePercentage) => changeSettings({ textSizePercentage })}
+          />
+        </View>
         <SwitchRow
           title={t('siteSettings.desktopSite')}
           isOn={settings.isDesktop}
@@ -62,4 +58,14 @@ export default function SiteSettingsSheet({ space, host }) {
   );
 }
 
-const styles = StyleSheet.create({ stepper: { paddingVertical: 10, paddingRight: 10 } });
+const styles = StyleSheet.create({
+  textSizeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10
+  }
+});

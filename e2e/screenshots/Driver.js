@@ -24,7 +24,7 @@ function waitForIdle(page) {
  * The steps that scenes are written in. Controls are named by translation key, so that a scene runs
  * in any `language`. `capture(stateName)` calls `onCapture(stateName)` once the app is at rest.
  */
-function createDriver(app, { language = 'en', onCapture }) {
+function createDriver(app, { language = 'en', onCapture } = {}) {
   const { page } = app;
   const messages = require(`../../locales/${language}.json`);
 
@@ -44,6 +44,7 @@ function createDriver(app, { language = 'en', onCapture }) {
     page,
     findButton,
     tap,
+    waitForIdle: () => waitForIdle(page),
     waitForText: (key) => page.getByText(getPattern(key)).last().waitFor(),
     longPress: (name) => findButton(name).click({ delay: LONG_PRESS_DURATION_MS }),
     typeText: (text) => findInput().fill(text),

@@ -102,4 +102,4 @@ function buildOrdinaryRecords() {
   };
 }
 
-module.exports = { ARTICLE_URL, getUrl, buildOrdinaryRecords };
+module.exports = { ARTICLE_URL, getTimestamp, getUrl, buildOrdinaryRecords };

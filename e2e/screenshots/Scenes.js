@@ -1,6 +1,6 @@
 const { emulateLargestText } = require('./DynamicType');
 const { buildFullRecords } = require('./FullContent');
-const { buildOrdinaryRecords } = require('./SampleContent');
+const { buildOrdinaryRecords, getTimestamp } = require('./SampleContent');
 const browsing = require('./scenes/Browsing');
 const failures = require('./scenes/Failures');
 const library = require('./scenes/Library');
@@ -11,6 +11,11 @@ const fullRecords = buildFullRecords();
 const lockedRecords = {
   ...records,
   spaces: records.spaces.map((space) => ({ ...space, requiresAuthentication: space.id === 'work' }))
+};
+
+const staleRecords = {
+  ...records,
+  tabs: records.tabs.map((tab) => ({ ...tab, lastOpenedAt: getTimestamp(13) }))
 };
 
 const OPTIONS_BY_VARIANT = {
@@ -40,12 +45,14 @@ module.exports = [
     records: lockedRecords,
     authenticationResult: 'cancelled'
   }),
+  createScene('state-archived', browsing.showArchiveNotice, { records: staleRecords }),
   createScene('state-empty', library.showEmptyLists, {}),
   createScene('state-tabs', library.showTabActions, { records }),
   createScene('state-favorites', library.showFavoriteActions, { records }),
   createScene('state-settings', library.showSettingsActions, { records }),
   createScene('error-load', failures.showLoadErrors, { records }),
   createScene('error-write', failures.showFailedWrites, { records }),
+  createScene('error-page-crash', failures.showPageCrash, { records }),
   createScene('error-crash', failures.showCrash, { records }),
   createScene('error-storage-read', failures.showLaunch, { failingCalls: ['storage.multiGet'] }),
   createScene('error-newer-version', failures.showLaunch, {

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { renderLoadedPage } from '../../support/browserSteps';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressMenuItem, renderLoadedPage } from '../../support/browserSteps';
 import { pressButton, queryButton } from '../../support/controlSteps';
 
 const getBarStyle = () =>
@@ -25,6 +25,13 @@ test('a sheet announces its title', async () => {
   const { app } = await renderLoadedPage();
   await pressButton(/^Space: /);
   expect(app.getCalls('accessibility.announce')).toContainEqual(['Spaces']);
+});
+
+test('a tap on a toast dismisses it', async () => {
+  await renderLoadedPage();
+  await pressMenuItem('Pin');
+  fireEvent.press(screen.getByText('Tab pinned'));
+  expect(screen.queryByText('Tab pinned')).toBeNull();
 });
 
 test("editing a page's address shows no hint to add a favorite", async () => {

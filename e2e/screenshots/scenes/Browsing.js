@@ -54,6 +54,11 @@ async function showLock({ app, capture, tap }) {
   await capture('cover');
 }
 
+async function showArchiveNotice({ app, capture }) {
+  await app.getWebPage('fieldnotes');
+  await capture('toast');
+}
+
 async function showLongHost({ app, capture, dismissSheet, loadAddress, tap }) {
   await loadAddress(getUrl(LONG_SUBDOMAIN));
   await capture('address');
@@ -68,4 +73,4 @@ async function showLongHost({ app, capture, dismissSheet, loadAddress, tap }) {
   await capture('tab-limit');
 }
 
-module.exports = { showPageTools, showPrivate, showLock, showLongHost };
+module.exports = { showPageTools, showPrivate, showLock, showArchiveNotice, showLongHost };

@@ -40,6 +40,14 @@ async function showFailedWrites({ app, capture, loadAddress, openMenuItem, waitF
   await capture('save');
 }
 
+async function showPageCrash({ app, capture, waitForIdle, waitForText }) {
+  await app.terminateWebProcess();
+  await waitForIdle();
+  await app.terminateWebProcess();
+  await waitForText('loadError.crashed.title');
+  await capture('panel');
+}
+
 /** The History screen reads the time zone while it renders, so this makes its rendering throw. */
 async function showCrash({ capture, openMenuItem, page, waitForText }) {
   await page.evaluate(() => delete Date.prototype.getTimezoneOffset);
@@ -50,4 +58,4 @@ async function showCrash({ capture, openMenuItem, page, waitForText }) {
 
 const showLaunch = ({ capture }) => capture('launch');
 
-module.exports = { showLoadErrors, showFailedWrites, showCrash, showLaunch };
+module.exports = { showLoadErrors, showFailedWrites, showPageCrash, showCrash, showLaunch };
