@@ -27,8 +27,18 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** A sortable grid ignores touches until it has positioned its items absolutely. */
+function isItemPositioned(element, siblingItem) {
+  for (let node = element; !node.contains(siblingItem); node = node.parentElement) {
+    if (getComputedStyle(node).position === 'absolute') return true;
+  }
+  return false;
+}
+
 /** Holds `source` until the haptic reports that it is lifted, and drops it on `target`. */
 async function dragElement(app, source, target) {
+  const targetHandle = await target.elementHandle();
+  await expect.poll(() => source.evaluate(isItemPositioned, targetHandle)).toBe(true);
   await source.hover();
   const [start, end] = [await getCenter(source), await getCenter(target)];
   const countHaptics = () => app.getCalls('haptics.playLightImpact').length;
