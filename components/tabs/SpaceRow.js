@@ -14,6 +14,7 @@ import PressableScale from '../common/PressableScale';
 import SpaceBadge from '../spaces/SpaceBadge';
 
 const PADDING = (BUTTON_HEIGHT - MIN_TOUCH_SIZE) / 2;
+const ICON_SIZE = 20;
 
 function SpaceButton({ space, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ function SpaceButton({ space, isSelected, onPress }) {
 function SpaceIcon({ space }) {
   const { isDark, secondaryText } = useTheme();
   const color = space.isPrivate ? secondaryText : getTheme(space.colorHex, isDark).accent;
-  return <Icon name={space.iconName} size={20} style={{ color }} />;
+  return <Icon name={space.iconName} size={ICON_SIZE} style={{ color }} />;
 }
 
 /**
@@ -47,6 +48,8 @@ export default function SpaceRow({ selectedSpaceId, onShowPicker }) {
   const scrollViewRef = useRef(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const selectedIndex = spaces.findIndex((space) => space.id === selectedSpaceId);
+  const lastIconEnd = PADDING + (spaces.length - 0.5) * MIN_TOUCH_SIZE + ICON_SIZE / 2;
+  const isIconClipped = viewportWidth > 0 && viewportWidth < lastIconEnd;
 
   useEffect(() => {
     const x = PADDING + (selectedIndex + 0.5) * MIN_TOUCH_SIZE - viewportWidth / 2;
@@ -74,6 +77,7 @@ export default function SpaceRow({ selectedSpaceId, onShowPicker }) {
           />
         ))}
       </ScrollView>
+      <View style={[styles.divider, isIconClipped && { backgroundColor: theme.grabber }]} />
       <IconButton
         iconName="chevron-up"
         iconSize={18}
@@ -93,7 +97,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
     boxShadow: SHADOWS.card
   },
-  scrollView: { flexGrow: 0, borderRadius: BUTTON_HEIGHT / 2 },
+  scrollView: {
+    flexGrow: 0,
+    borderTopLeftRadius: BUTTON_HEIGHT / 2,
+    borderBottomLeftRadius: BUTTON_HEIGHT / 2
+  },
+  divider: { width: 1, height: 28 },
   content: { padding: PADDING, paddingRight: 0 },
   button: {
     width: MIN_TOUCH_SIZE,

@@ -97,6 +97,7 @@ async function showSettingsActions(driver) {
   await tap('history.clearConfirm');
   await tap('siteRules.title');
   await capture('site-rules');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await tap('common.back');
   await tap('spacePicker.title');
   await findButton(/^Garden/).click();
