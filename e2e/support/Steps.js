@@ -65,6 +65,12 @@ async function swipeToSpace(app, direction, name) {
 async function scrollAndRestoreBar(app, distance) {
   await app.scrollPage(distance);
   await pressButtons(app, /^Show controls for /);
+  // Playwright can scroll the screen to reach the pill. That ends once the bar is back in place.
+  await app.page.waitForFunction(() => {
+    let node = document.querySelector('[data-testid=bottom-bar]');
+    while (node?.scrollTop === 0) node = node.parentElement;
+    return node === null;
+  });
 }
 
 async function expectScrollOffset(app, url, offsetY) {
