@@ -199,8 +199,10 @@ export default class ScriptedWebView {
     return this.#emitEvent('onMessage', { data });
   }
 
-  terminateProcess() {
+  /** WebKit resets the scroll offset before it reports the termination. */
+  async terminateProcess() {
     this.#isLoading = false;
+    await this.scrollTo(0);
     return this.#emitEvent('onContentProcessDidTerminate');
   }
 }

@@ -17,14 +17,14 @@ import useBrowserStore, { useActions } from '../hooks/useBrowserStore';
 import useContentInsets from '../hooks/useContentInsets';
 import useSheets from '../hooks/useSheets';
 import useToast from '../hooks/useToast';
-import { getDistinctColor } from '../libs/format/Theme';
+import { getDistinctColor } from '../libs/domain/SpaceColor';
 import { selectIsSpaceLocked, selectSpace } from '../libs/store/Selectors';
 
 function buildDefaultFields(spaces) {
   return {
     name: '',
     iconName: SPACE_ICON_NAMES.find((name) => spaces.every((space) => space.iconName !== name)),
-    colorHex: getDistinctColor(spaces.map((space) => space.colorHex)),
+    colorHex: getDistinctColor(spaces),
     texture: SPACE_TEXTURES[0]
   };
 }

@@ -1,7 +1,7 @@
 import tinycolor from 'tinycolor2';
 import { SPACE_COLORS } from '../../constants/SpacePresets';
 import { MONOGRAM_COLORS, MONOGRAM_TEXT_COLOR } from '../../libs/format/SiteMonogram';
-import { getDistinctColor, getTheme } from '../../libs/format/Theme';
+import { getTheme } from '../../libs/format/Theme';
 
 const MIN_CONTRAST = 4.5;
 const SURFACES = ['background', 'surface', 'fill'];
@@ -51,18 +51,6 @@ test.each(THEMES)(
 
 test.each(MONOGRAM_COLORS)('a monogram reaches a contrast of 4.5 on %s', (color) => {
   expect(tinycolor.readability(MONOGRAM_TEXT_COLOR, color)).toBeGreaterThanOrEqual(MIN_CONTRAST);
-});
-
-describe('getDistinctColor', () => {
-  test('follows Coral with Teal, not with its neighbor Tangerine', () => {
-    expect(getDistinctColor(['#F2545B'])).toBe('#12A5B0');
-  });
-
-  test('uses every preset before it repeats one', () => {
-    const usedHexes = [];
-    while (usedHexes.length < SPACE_COLORS.length) usedHexes.push(getDistinctColor(usedHexes));
-    expect(new Set(usedHexes).size).toBe(SPACE_COLORS.length);
-  });
 });
 
 test('Private is dark in light appearance', () => {

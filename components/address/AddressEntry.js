@@ -42,7 +42,7 @@ export default function AddressEntry({ space, onEditFavorites, onClose }) {
 
   return (
     <Animated.View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[styles.entry, { paddingTop: isLandscape ? 0 : top }, fadeStyle]}
     >

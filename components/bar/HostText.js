@@ -5,6 +5,7 @@ import AppText from '../common/AppText';
 export default function HostText(textProps) {
   return (
     <AppText
+      testID="host"
       numberOfLines={1}
       ellipsizeMode="head"
       isControlLabel

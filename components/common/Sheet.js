@@ -28,7 +28,8 @@ export default function Sheet({ header, children }) {
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={dismissSheet}
       style={[styles.container, { paddingTop: top + 8 }, !isOpen && styles.closing]}

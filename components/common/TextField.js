@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { human } from 'react-native-typography';
@@ -14,6 +15,7 @@ export default function TextField({
   label,
   value,
   onChangeText,
+  onFocus,
   errorMessage,
   leading,
   trailing,
@@ -23,6 +25,10 @@ export default function TextField({
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
+  // On iOS, `autoFocus` ignores `selectTextOnFocus` but applies `selection`.
+  const [initialSelection, setInitialSelection] = useState(
+    inputProps.selectTextOnFocus ? { start: 0, end: value.length } : undefined
+  );
   return (
     <View style={style}>
       <View
@@ -42,6 +48,11 @@ export default function TextField({
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
           value={value}
+          selection={initialSelection}
+          onFocus={(event) => {
+            setInitialSelection(undefined);
+            onFocus?.(event);
+          }}
           onChangeText={onChangeText}
           style={[styles.input, { color: theme.text }]}
           {...inputProps}

@@ -19,13 +19,13 @@ const ICON_NAMES = {
 };
 
 /** Explains `error`. `onLeave` is called for "Go back" when there is no page to go back to. */
-export default function LoadErrorPanel({ session, error, onLeave }) {
+export default function LoadErrorPanel({ session, error, isActive, onLeave }) {
   const { t } = useTranslation();
   const hasPreviousPage = usePageStatus(session, (status) => status.url !== null);
   const isBlocking = error.kind === 'certificate';
   const title = t(`loadError.${error.kind}.title`);
 
-  useAnnouncement(title);
+  useAnnouncement(isActive ? title : undefined);
 
   return (
     <MessagePanel

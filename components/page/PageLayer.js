@@ -68,7 +68,7 @@ function PageLayer({ session, previewDepth, isCovered }) {
     <ThemeProvider colorHex={colorHex}>
       <Animated.View
         role={isPreview ? 'dialog' : undefined}
-        aria-modal={isPreview && !isCovered}
+        accessibilityViewIsModal={isPreview && !isCovered}
         aria-hidden={!isActive || isCovered}
         onAccessibilityEscape={isPreview ? dismissPreview : undefined}
         pointerEvents={isActive && !isClosing ? 'box-none' : 'none'}

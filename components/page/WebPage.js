@@ -60,7 +60,9 @@ export default function WebPage({ session, isActive, onLeave }) {
         />
       </View>
       <PageCover isOpaque={isBlank || error !== null}>
-        {error && <LoadErrorPanel session={session} error={error} onLeave={onLeave} />}
+        {error && (
+          <LoadErrorPanel session={session} error={error} isActive={isActive} onLeave={onLeave} />
+        )}
       </PageCover>
     </>
   );

@@ -116,7 +116,7 @@
   inset-inline-start: 22px;
 }
 /* react-native-web ignores ellipsizeMode="head". Left-to-right marks keep the character order. */
-:is([aria-label^='Address: '], [aria-label^='Show controls for ']) [dir]:last-child {
+[data-testid='host'] {
   direction: rtl;
   &::before,
   &::after {
@@ -194,7 +194,7 @@
   width: 140px;
   height: 5px;
   border-radius: 3px;
-  backdrop-filter: blur(8px) grayscale(1) invert(1) contrast(9);
+  backdrop-filter: grayscale(1) invert(1) contrast(9);
 }
 
 .keyboard {

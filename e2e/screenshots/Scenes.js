@@ -51,6 +51,7 @@ module.exports = [
   createScene('state-favorites', library.showFavoriteActions, { records }),
   createScene('state-settings', library.showSettingsActions, { records }),
   createScene('error-load', failures.showLoadErrors, { records }),
+  createScene('error-engine', failures.showEngineErrors, { records }),
   createScene('error-write', failures.showFailedWrites, { records }),
   createScene('error-page-crash', failures.showPageCrash, { records }),
   createScene('error-crash', failures.showCrash, { records }),

@@ -6,9 +6,6 @@ const scenes = require('./Scenes');
 
 const USAGE = 'Usage: npm run screenshots -- <outputDirectory> [sceneNameFilter]';
 const PIXEL_RATIO = 2;
-/** On the phone the home indicator contrasts with whatever lies beneath it. */
-const HOME_INDICATOR_STYLE =
-  '.home-indicator { background: none !important; backdrop-filter: grayscale(1) invert(1) contrast(9) }';
 
 async function captureScene({ name, run, launchOptions }, outputDirectory) {
   const app = await launchApp({ ...launchOptions, scale: PIXEL_RATIO });
@@ -17,8 +14,7 @@ async function captureScene({ name, run, launchOptions }, outputDirectory) {
   async function saveImage(stateName) {
     const fileName = `${name}-${String(++imageCount).padStart(2, '0')}-${stateName}.png`;
     await app.page.screenshot({
-      path: path.join(outputDirectory, fileName),
-      style: HOME_INDICATOR_STYLE
+      path: path.join(outputDirectory, fileName)
     });
     console.log(fileName);
   }

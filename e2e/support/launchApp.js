@@ -170,6 +170,8 @@ async function launchApp({
         surface: getSurface(viewId)
       })),
     getLiveViewCount: () => engine.listViews().length,
+    /** Reports an engine error that no test site can cause. */
+    emitLoadError: async (error) => (await waitForActiveView()).emitEvent('onError', error),
     terminateWebProcess: async () =>
       (await waitForActiveView()).emitEvent('onContentProcessDidTerminate'),
     tapWebElement: (locator) => pressElement(locator, false),

@@ -53,6 +53,7 @@ export default function usePageEvents(session) {
       if (session.initialLoad.popupIdentifier) closePage();
     },
     onContentProcessDidTerminate() {
+      session.handleTermination();
       const isVisible = isFront() || pagePool.getVisibleSession() === session;
       if (isVisible) session.recoverFromTermination();
       else pagePool.discardSession(session);

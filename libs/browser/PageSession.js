@@ -11,6 +11,9 @@ import { createVisitRecorder } from './VisitRecorder';
 /** Bounds the renders and store updates that a page can cause by changing its URL or title. */
 const PAGE_UPDATE_INTERVAL_MS = 250;
 
+/** Terminations further apart are routine: iOS ends content processes in the background. */
+const CRASH_LOOP_INTERVAL_MS = 60000;
+
 /**
  * The engine contract for one live web view: commands in, events out to `status` and the store.
  *
@@ -26,7 +29,7 @@ export function createPageSession({ id, space, initialLoad, actions }) {
   let isRestoring = Boolean(initialLoad.isRestored);
   let isReloading = false;
   let isFaviconRequested = false;
-  let hasCrashed = false;
+  let lastTerminationTime = -Infinity;
 
   const injectScript = (script) => webView?.injectJavaScript(script);
   const recordVisit = () => actions.recordVisit(id, page);
@@ -64,7 +67,6 @@ export function createPageSession({ id, space, initialLoad, actions }) {
   function loadUrl(url, { isSchemeAdded = false } = {}) {
     requestedLoad = { url, isSchemeAdded };
     isRestoring = false;
-    hasCrashed = false;
     promptGate.reopen();
     webView?.loadUrl(url);
   }
@@ -127,13 +129,14 @@ export function createPageSession({ id, space, initialLoad, actions }) {
     status.setState({ error, isLoading: false, isBarCollapsed: false });
   }
 
-  /** Reloads once. A second termination shows an error, so that a page cannot cause a loop. */
+  /** Reloads once. Another termination soon after shows an error instead of looping. */
   function recoverFromTermination() {
     isRestoring = true;
-    if (hasCrashed) {
+    const isCrashLoop = Date.now() - lastTerminationTime < CRASH_LOOP_INTERVAL_MS;
+    lastTerminationTime = Date.now();
+    if (isCrashLoop) {
       showError({ kind: 'crashed', url: page.url ?? requestedLoad.url });
     } else {
-      hasCrashed = true;
       reloadPage();
     }
   }
@@ -170,7 +173,6 @@ export function createPageSession({ id, space, initialLoad, actions }) {
 
     handleLoadStart({ navigationType }) {
       isReloading = navigationType === 'reload';
-      if (navigationType === 'click') hasCrashed = false;
     },
     handleProgress({ progress, loading }) {
       status.setState({ progress, isLoading: loading && progress < 1 });
@@ -180,6 +182,7 @@ export function createPageSession({ id, space, initialLoad, actions }) {
     handleError: (event) => showError(describeLoadError(event, requestedLoad)),
     handleScroll: scrollTracker.handleScroll,
     handleMessage: messageReceiver.handleMessage,
+    handleTermination: scrollTracker.handleTermination,
     recoverFromTermination
   };
 }

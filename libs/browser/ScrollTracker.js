@@ -8,6 +8,7 @@ export function createScrollTracker({ status, reportOffset }) {
   const barDetector = createBarCollapseDetector();
   let isPaused = true;
   let offsetY = null;
+  let previousOffsetY = null;
 
   function reportCurrentOffset() {
     if (!isPaused && offsetY !== null) reportOffset(offsetY);
@@ -28,9 +29,17 @@ export function createScrollTracker({ status, reportOffset }) {
       reportCurrentOffset();
     },
 
+    /** WebKit scrolls to zero just before it reports a termination. This reverts that event. */
+    handleTermination() {
+      if (offsetY === 0) offsetY = previousOffsetY;
+      reportCurrentOffset();
+      isPaused = true;
+    },
+
     handleScroll({ contentOffset, contentSize, layoutMeasurement, zoomScale }) {
       // A new document reports zero before anything has scrolled.
       if (offsetY === null && contentOffset.y <= 0) return;
+      previousOffsetY = offsetY;
       offsetY = Math.round(Math.max(0, contentOffset.y) / (zoomScale || 1));
       if (isPaused) return;
 

@@ -12,6 +12,7 @@ import {
   toTimestamp,
   updateRecord
 } from './Records';
+import { getDistinctColor } from './SpaceColor';
 import { pickValidOptions } from './Settings';
 
 /** The collections whose records have a `spaceId` and are deleted with their space. */
@@ -31,21 +32,13 @@ const APPEARANCE_OPTIONS = {
   texture: SPACE_TEXTURES
 };
 
-/** The hex value of the first preset that the fewest spaces use. */
-export function getUnusedColor(spaces) {
-  const useCounts = COLOR_HEXES.map(
-    (hex) => spaces.filter((space) => space.colorHex === hex).length
-  );
-  return COLOR_HEXES[useCounts.indexOf(Math.min(...useCounts))];
-}
-
 /** A space record that sorts after `spaces`. Invalid appearance fields get defaults. */
 export function buildSpaceRecord(spaces, { id, dataStoreId, name, ...appearance }, now) {
   return {
     id,
     name,
     iconName: SPACE_ICON_NAMES[0],
-    colorHex: getUnusedColor(spaces),
+    colorHex: getDistinctColor(spaces),
     texture: SPACE_TEXTURES[0],
     ...pickValidOptions(appearance, APPEARANCE_OPTIONS),
     order: Math.max(-1, ...spaces.map((space) => space.order)) + 1,

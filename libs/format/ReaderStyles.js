@@ -15,7 +15,7 @@ export const READER_STYLES = `
   body {
     max-width: 36rem;
     margin: 0 auto;
-    padding: 32px 22px 110px;
+    padding: 32px 22px 48px;
     font-family: ui-serif, Charter, Georgia, serif;
     line-height: 1.56;
     overflow-wrap: break-word;

@@ -1,5 +1,4 @@
 import tinycolor from 'tinycolor2';
-import { SPACE_COLORS } from '../../constants/SpacePresets';
 
 export const MIN_TEXT_CONTRAST = 4.5;
 
@@ -100,19 +99,6 @@ function createTheme(colors) {
 
 const PRIVATE_THEME = createTheme(PRIVATE_COLORS);
 const themeCache = new Map();
-
-function getHueDistance(first, second) {
-  const difference = Math.abs(tinycolor(first).toHsl().h - tinycolor(second).toHsl().h);
-  return Math.min(difference, 360 - difference);
-}
-
-/** Returns the preset whose hue is farthest from all of `usedColorHexes`. */
-export function getDistinctColor(usedColorHexes) {
-  const distances = SPACE_COLORS.map(({ hex }) =>
-    Math.min(...usedColorHexes.map((usedHex) => getHueDistance(hex, usedHex)))
-  );
-  return SPACE_COLORS[distances.indexOf(Math.max(...distances))].hex;
-}
 
 /** Returns the color tokens for `colorHex`. A null `colorHex` is Private, which is always dark. */
 export function getTheme(colorHex, isDark) {

@@ -95,8 +95,8 @@ function listCommandPatterns(name) {
   ];
 }
 
-function listModuleMethodPatterns(name) {
-  const selector = `${name}:\\(NSString \\*\\)identifier\\s+resolve:\\S+\\s+reject:`;
+function listModuleMethodPatterns([name, parameterPattern]) {
+  const selector = name + parameterPattern;
   return [
     [name, 'RNCWebViewSpec.h', selector],
     [name, 'RNCWebViewModule.mm', `RCT_EXPORT_METHOD\\(${selector}`]
@@ -108,7 +108,7 @@ function findWebViewProblems(sources) {
     ...additions.props.flatMap(listPropPatterns),
     ...Object.entries(additions.events).flatMap(listEventPatterns),
     ...additions.commands.flatMap(listCommandPatterns),
-    ...additions.moduleMethods.flatMap(listModuleMethodPatterns)
+    ...Object.entries(additions.moduleMethods).flatMap(listModuleMethodPatterns)
   ];
   return listFailures([
     ...patterns.map(([name, fileName, pattern]) => [

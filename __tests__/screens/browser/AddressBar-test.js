@@ -84,6 +84,15 @@ describe('address entry', () => {
     expect(view.pendingUrl).toBe('https://kagi.com/search?q=tea%20%26%20cake');
   });
 
+  test('opens with the current address selected', async () => {
+    await renderLoadedPage();
+    await pressButton(/^Address: /);
+    expect(screen.getByDisplayValue(NEWS_URL)).toHaveProp('selection', {
+      start: 0,
+      end: NEWS_URL.length
+    });
+  });
+
   test('ignores empty input', async () => {
     const app = await renderEmptySpace();
     await submitAddress('   ');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildSpace } from '../../../dev/SampleRecords';
+import { buildScrollRestoreScript } from '../../../libs/pageScripts';
 import {
   NEWS_URL,
   buildTwoSpaces,
@@ -36,6 +37,13 @@ test.each([
 test("the offline panel shows the engine's message", async () => {
   await renderFailure({ code: -1009, description: 'No route.' });
   expect(screen.getByText('No route.')).toBeOnTheScreen();
+});
+
+test("a hidden page's error is not announced", async () => {
+  const { app, view } = await renderLoadedPage();
+  await swipeBar(app, 0.4);
+  await view.failLoad('offline', FAILING_URL);
+  expect(app.getCalls('accessibility.announce')).toEqual([['Work']]);
 });
 
 test('Retry loads the URL that failed, not the previous page', async () => {
@@ -115,6 +123,23 @@ describe('a terminated content process', () => {
     await view.terminateProcess();
     expect(screen.getByText('This page stopped working')).toBeOnTheScreen();
     expect(view.pendingUrl).toBeNull();
+  });
+
+  test('reloads again after a termination much later', async () => {
+    const { app, view } = await renderLoadedPage();
+    await view.terminateProcess();
+    await view.load();
+    await app.advanceTime(5 * 60 * 1000);
+    await view.terminateProcess();
+    expect(view.pendingUrl).toBe(NEWS_URL);
+  });
+
+  test('restores the scroll offset', async () => {
+    const { view } = await renderLoadedPage();
+    await view.scrollTo(700);
+    await view.terminateProcess();
+    await view.load();
+    expect(view.injectedScripts).toContain(buildScrollRestoreScript(700));
   });
 
   test('discards a hidden page', async () => {

@@ -7,6 +7,22 @@ const ADDRESSES_BY_ERROR_KIND = {
   redirectLoop: getUrl('lab', 'loop')
 };
 
+const CODES_BY_ERROR_KIND = {
+  timeout: -1001,
+  connectionLost: -1005,
+  secureConnection: -1200,
+  unknown: -1
+};
+
+async function showEngineErrors({ app, capture, tap, waitForText }) {
+  for (const [kind, code] of Object.entries(CODES_BY_ERROR_KIND)) {
+    await app.emitLoadError({ domain: 'NSURLErrorDomain', code, failingUrl: getUrl('seeds') });
+    await waitForText(`loadError.${kind}.title`);
+    await capture(kind.toLowerCase());
+    await tap('bar.back');
+  }
+}
+
 async function showLoadErrors({ app, capture, loadAddress, tap, waitForText }) {
   for (const [kind, address] of Object.entries(ADDRESSES_BY_ERROR_KIND)) {
     await loadAddress(address);
@@ -58,4 +74,11 @@ async function showCrash({ capture, openMenuItem, page, waitForText }) {
 
 const showLaunch = ({ capture }) => capture('launch');
 
-module.exports = { showLoadErrors, showFailedWrites, showPageCrash, showCrash, showLaunch };
+module.exports = {
+  showEngineErrors,
+  showLoadErrors,
+  showFailedWrites,
+  showPageCrash,
+  showCrash,
+  showLaunch
+};

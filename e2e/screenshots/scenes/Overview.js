@@ -1,5 +1,7 @@
 /** Each main screen once. These scenes run on every device, and in every appearance and language. */
 
+const { expect } = require('@playwright/test');
+
 async function showFirstRun({ capture, tap }) {
   await capture('form');
   await tap('firstRun.start');
@@ -16,6 +18,8 @@ async function showBrowser({ app, capture, dismissSheet, page, tap, typeText }) 
   await dismissSheet();
   await tap('bar.menu');
   await tap('menu.reader');
+  await expect.poll(() => app.getWebPage()).not.toBe(webPage);
+  await (await app.getWebPage()).getByRole('heading', { level: 1 }).waitFor();
   await capture('reader');
   await tap('common.done');
   await tap('bar.address');
