@@ -55,6 +55,8 @@ module.exports = defineConfig([
   restrictImports(['libs/store/**', 'libs/browser/**'], [...APP_RESTRICTIONS, USER_INTERFACE]),
   restrictImports(['libs/domain/**'], [...APP_RESTRICTIONS, USER_INTERFACE, STORE]),
   restrictImports(['index.js', 'libs/services/**'], [DEV_TOOLS]),
+  // The packages of bench/package.json are installed only by `npm run bench`.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] } },
   { files: ['__tests__/**', 'dev/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['*.config.js', '{__tests__,bench,dev,e2e,plugins,scripts}/**'],

@@ -75,6 +75,8 @@ function handleResponse(
     return ABORT;
   }
   view.answeredRequestId = requestId;
+  if (responseStatusCode >= 400)
+    view.emitEvent('onHttpError', { url, statusCode: responseStatusCode });
   if (responseStatusCode === 204) view.reportEnd();
   return CONTINUE;
 }

@@ -27,7 +27,8 @@ export function createPageSession({ id, space, initialLoad, actions }) {
   let requestedLoad = initialLoad;
   let page = { url: null, title: '' };
   let isRestoring = Boolean(initialLoad.isRestored);
-  let isReloading = false;
+  let loadStartEvent = null;
+  let isServerError = false;
   let isFaviconRequested = false;
   let lastTerminationTime = -Infinity;
 
@@ -106,14 +107,18 @@ export function createPageSession({ id, space, initialLoad, actions }) {
       isBarCollapsed: false
     }));
     publishPage();
-    visitRecorder.handleCommit(url, { isRepeat: isRestoring || isReloading });
+    const isReload = loadStartEvent?.navigationType === 'reload';
+    visitRecorder.handleCommit(url, { isExcluded: isRestoring || isReload || isServerError });
     if (restoredOffsetY > 0) injectScript(buildScrollRestoreScript(restoredOffsetY));
     isRestoring = false;
     isFaviconRequested = false;
   }
 
-  /** Fires when a document finishes, and for each `pushState`, `replaceState` and `popstate`. */
-  function handleLoad({ url, title, loading, canGoBack, canGoForward }) {
+  /** Handles a finished document, and each `pushState`, `replaceState` and `popstate`. */
+  function handleNavigationState(event) {
+    // The library also passes on the event of a load start, whose URL has not committed.
+    if (event === loadStartEvent) return;
+    const { url, title, loading, canGoBack, canGoForward } = event;
     // During another navigation, `url` is the provisional URL.
     if (page.url === null || getOrigin(url) !== getOrigin(page.url)) return;
     if (url !== page.url) visitRecorder.handleHistoryChange(url);
@@ -171,14 +176,19 @@ export function createPageSession({ id, space, initialLoad, actions }) {
       if (!space.isPrivate) messageReceiver.requestFavicon();
     },
 
-    handleLoadStart({ navigationType }) {
-      isReloading = navigationType === 'reload';
+    handleLoadStart(event) {
+      loadStartEvent = event;
+      isServerError = false;
+    },
+    /** The server's page is shown as it is, but a failed load is not a visit. */
+    handleHttpError({ statusCode }) {
+      isServerError = statusCode >= 500;
     },
     handleProgress({ progress, loading }) {
       status.setState({ progress, isLoading: loading && progress < 1 });
     },
     handleCommit,
-    handleLoad,
+    handleNavigationState,
     handleError: (event) => showError(describeLoadError(event, requestedLoad)),
     handleScroll: scrollTracker.handleScroll,
     handleMessage: messageReceiver.handleMessage,

@@ -17,13 +17,13 @@ export function createVisitRecorder(recordVisit) {
   return {
     cancelPendingVisit,
 
-    /** `isRepeat` marks a reload or the first load of a restored tab. */
-    handleCommit(url, { isRepeat }) {
+    /** `isExcluded` marks a reload, the first load of a restored tab or a server error. */
+    handleCommit(url, { isExcluded }) {
       cancelPendingVisit();
       historyChangeVisitCount = 0;
       const isNewUrl = removeFragment(url) !== visitedUrl;
       visitedUrl = removeFragment(url);
-      if (isNewUrl && !isRepeat) recordVisit();
+      if (isNewUrl && !isExcluded) recordVisit();
     },
 
     handleHistoryChange(url) {

@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 const SECOND_HUE_ROTATION = -26;
 

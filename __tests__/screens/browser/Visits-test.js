@@ -34,6 +34,18 @@ test('a failed load is not a visit', async () => {
   expect(await readSavedUrls(app, 'history')).toEqual([]);
 });
 
+test("a server's error page is not a visit", async () => {
+  const { app, view } = await renderLoadedPage();
+  await view.load({ url: STORY_URL, statusCode: 503 });
+  expect(await readSavedUrls(app, 'history')).toEqual([]);
+});
+
+test("a load on the same site does not change the tab's URL before it commits", async () => {
+  const { app, view } = await renderLoadedPage();
+  await view.startLoad(STORY_URL);
+  expect(await readSavedUrls(app, 'tabs')).toContain(NEWS_URL);
+});
+
 test('a reload is not a visit', async () => {
   const { app, view } = await renderLoadedPage();
   await pressButton('Reload');
