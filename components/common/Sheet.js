@@ -28,6 +28,7 @@ export default function Sheet({ header, children }) {
   return (
     <View
       role="dialog"
+      aria-modal={isOpen}
       collapsable={false}
       accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
